@@ -1,0 +1,31 @@
+import { SingleBar } from 'cli-progress';
+
+/** Work that ends sooner than this shows nothing. */
+const QUIET_MS = 1500;
+/** A log file gets a line this often, where a terminal gets a moving bar. */
+const LOG_INTERVAL_MS = 10_000;
+
+export interface Progress {
+  update(done: number): void;
+  stop(): void;
+}
+
+/** Shows the progress of long work on standard error. */
+export function startProgress(label: string, total: number): Progress {
+  const showAt = Date.now() + QUIET_MS;
+  const bar = new SingleBar({
+    format: `${label.padEnd(24)} {bar} {percentage}%`,
+    stream: process.stderr,
+    noTTYOutput: true,
+    notTTYSchedule: LOG_INTERVAL_MS,
+    fps: process.stderr.isTTY ? 5 : 1000 / LOG_INTERVAL_MS,
+    linewrap: true,
+  });
+  return {
+    update(done) {
+      if (bar.isActive) bar.update(done);
+      else if (Date.now() >= showAt) bar.start(total, done);
+    },
+    stop: () => bar.stop(),
+  };
+}
