@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../constants/theme';
+import { Chip } from './Chip';
+import type { IconName } from './Icon';
+import { Text } from './Text';
+
+interface Props<Value> {
+  label: string;
+  options: readonly { value: Value; label: string; icon?: IconName }[];
+  value: Value | null;
+  onChange(value: Value): void;
+}
+
+/** One choice among a few, as a labelled row of chips that wraps. */
+export function Choices<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: Props<Value>) {
+  return (
+    <View style={styles.group}>
+      <Text variant="strong">{label}</Text>
+      <View role="radiogroup" aria-label={label} style={styles.chips}>
+        {options.map(option => (
+          <Chip
+            key={option.value}
+            label={option.label}
+            icon={option.icon}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: space.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});
