@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { EngineOptions } from '../alerts/types';
 import { SOUND_GROUPS } from '../speech/prompt';
 import {
   TOLL_GROUPS,
@@ -58,3 +59,8 @@ export const DEFAULT_SETTINGS: Settings = {
 
 export const vehicleFrom = (settings: Settings): Vehicle =>
   vehicleOf(settings.vehicle, settings);
+
+export const engineOptionsFrom = (settings: Settings): EngineOptions => ({
+  vehicle: vehicleFrom(settings),
+  cameraWarnM: settings.cameraWarnM,
+});

@@ -28,6 +28,9 @@ export type Priority = (typeof PRIORITIES)[number];
 export interface Sound {
   tone: Tone | null;
   text: string | null;
+  /** The hazards that it tells of, nearest first, and how far off they are. */
+  hazardIds?: readonly string[];
+  distanceM?: number;
 }
 
 /** Something waiting to be heard. */
