@@ -22,6 +22,17 @@ export class Grid {
     return cells;
   }
 
+  group<Item extends LatLon>(items: Iterable<Item>): Map<number, Item[]> {
+    const byCell = new Map<number, Item[]>();
+    for (const item of items) {
+      const cell = this.cellAt(item);
+      const others = byCell.get(cell);
+      if (others) others.push(item);
+      else byCell.set(cell, [item]);
+    }
+    return byCell;
+  }
+
   centreOf(cell: number): LatLon {
     return {
       lat: (Math.floor(cell / this.columns) + 0.5) / this.cellsPerDegree - 90,

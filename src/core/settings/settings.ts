@@ -11,7 +11,7 @@ import {
 export const SETTING_RANGES = {
   heightM: { min: 0.5, max: 6 },
   widthM: { min: 0.3, max: 5 },
-  weightT: { min: 0.05, max: 200 },
+  weightT: { min: 0.05, max: 100 },
   volume: { min: 0, max: 100 },
   cameraWarnM: { min: 300, max: 1500 },
   speechRate: { min: 0.8, max: 1.5 },
