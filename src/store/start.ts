@@ -8,6 +8,7 @@ import { startPermissions } from './permissions';
 import { startReports } from './reports';
 import { startRoadData } from './roadData';
 import { loadStored, retryUnsaved } from './stored';
+import { startTrips } from './trip';
 
 /** True once stored state is loaded and screens can show it. */
 export const useStarted = create<boolean>(() => false);
@@ -21,6 +22,7 @@ export async function startApp(services: Services): Promise<void> {
 
   void startRoadData();
   startDriveSession();
+  startTrips();
   startIncoming();
   void startAccount();
   void startReports();

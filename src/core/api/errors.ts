@@ -12,6 +12,7 @@ export type ErrorCode =
   | 'forbidden'
   | 'not_found'
   | 'no_road_data'
+  | 'no_position'
   | GeoErrorCode
   | ReportErrorCode
   | AccountErrorCode;
