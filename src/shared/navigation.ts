@@ -15,7 +15,7 @@ export type Screens = {
   Report: undefined;
   MyReports: undefined;
   Moderation: undefined;
-  ModerationReview: { reportId: string };
+  ModerationReview: { caseId: string };
   SignIn: undefined;
   Settings: undefined;
   Vehicle: undefined;
