@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { HAZARD_KINDS, type Hazard } from '../hazards/hazard';
+import { normaliseHours } from '../hazards/hours';
 import {
   CHANGE_SUBTYPES,
   HAZARD_TYPES,
@@ -71,7 +72,9 @@ const hazardDetailsSchema = z
       .array(z.enum(VEHICLE_CATEGORIES))
       .max(VEHICLE_CATEGORIES.length)
       .default([]),
-    hours: orNull(z.string().max(100)),
+    hours: orNull(
+      z.string().max(200).transform(normaliseHours).pipe(z.string()),
+    ),
     feeByGroup: orNull(
       z.array(z.int().min(0).max(MAX_FEE_VND)).length(TOLL_GROUPS.length),
     ),
@@ -86,6 +89,8 @@ const mapEditSchema = z.discriminatedUnion('action', [
     action: z.literal('correct'),
     hazardId: z.guid(),
     details: hazardDetailsSchema,
+    /** Also moves the hazard to where the report was made. */
+    move: z.boolean().default(false),
   }),
   z.object({ action: z.literal('remove'), hazardId: z.guid() }),
 ]);
@@ -133,9 +138,11 @@ export interface Report extends Cursor {
   rejectReason: string | null;
 }
 
-/** Pending reports of one thing, merged. A moderator decides them together. */
+/**
+ * Pending reports of one thing, merged, which a moderator decides together. It
+ * has the id, time and sighting of the oldest.
+ */
 export interface Case extends Cursor {
-  /** That of its oldest report. */
   sighting: Sighting;
   reportCount: number;
 }

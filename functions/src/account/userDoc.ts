@@ -1,0 +1,42 @@
+import type {
+  DocumentReference,
+  Timestamp,
+  Transaction,
+} from 'firebase-admin/firestore';
+import { ApiError } from '../../../src/core/api/errors';
+import { profileSchema, type Profile } from '../../../src/core/sync/profile';
+import { db } from '../firestore';
+import { signInRecord } from './caller';
+
+/** Made by the first report or consent. Provider, role and creation time are in the sign-in record. */
+interface UserDoc {
+  consent?: { at: number; textVersion: number } | null;
+  consentWithdrawnAt?: number;
+  /** The reports sent on one Vietnamese date, deleted ones included. */
+  reportDay?: { date: string; ids: string[] };
+  /** Set while the account is being deleted. Firestore removes the document after this time. */
+  lockedUntil?: Timestamp;
+}
+
+export const userRef = (userId: string) =>
+  db().collection('users').doc(userId) as DocumentReference<UserDoc>;
+
+export const PROFILE_PARTS = profileSchema.keyof().options;
+
+export const syncedRef = (userId: string, part: keyof Profile) =>
+  userRef(userId).collection('synced').doc(part);
+
+/**
+ * Starts every transaction that stores something for a user. Deletion locks this
+ * document first and removes it last, so no write can slip in behind it.
+ */
+export async function readLiveUser(
+  tx: Transaction,
+  userId: string,
+): Promise<UserDoc> {
+  const user = (await tx.get(userRef(userId))).data();
+  if (user?.lockedUntil) throw new ApiError('deletion_unfinished');
+  // No document: either a new user, or a deletion that ended during this call.
+  if (!user) await signInRecord(userId);
+  return user ?? {};
+}

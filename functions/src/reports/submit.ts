@@ -1,0 +1,95 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { v5 as uuidFrom } from 'uuid';
+import type { ValidRequest } from '../../../src/core/api/contract';
+import { ApiError } from '../../../src/core/api/errors';
+import {
+  REPORTS_PER_DAY,
+  type Report,
+  type Sighting,
+} from '../../../src/core/api/reports';
+import {
+  isSameThing,
+  mergeKeyOf,
+  mergeKeysAround,
+} from '../../../src/core/reports/duplicates';
+import { DAY_MS, vietnamTime } from '../../../src/core/time';
+import { readLiveUser, userRef } from '../account/userDoc';
+import { db } from '../firestore';
+import { cases, photos, reportOf, reports, type ReportDoc } from './documents';
+
+const REPORT_NAMESPACE = '0b6f1c52-7d0e-4a39-9c41-52f0e3a8d7b6';
+/** Bounds the writes of one decision. Further reports open a second case. */
+const MAX_REPORTS_PER_CASE = 100;
+/** Four cells hold far fewer distinct things of one type. */
+const MAX_CASES_COMPARED = 50;
+
+async function findCase(tx: Transaction, sighting: Sighting, nowMs: number) {
+  const { docs } = await tx.get(
+    cases()
+      .where('mergeKey', 'in', mergeKeysAround(sighting))
+      .where('createdAt', '>=', nowMs - DAY_MS)
+      .orderBy('createdAt', 'desc')
+      .limit(MAX_CASES_COMPARED),
+  );
+  return docs
+    .map(doc => doc.data())
+    .find(
+      open =>
+        open.reportIds.length < MAX_REPORTS_PER_CASE &&
+        isSameThing(open.sighting, sighting),
+    );
+}
+
+export function submit(
+  userId: string,
+  { clientId, sighting, note, photo }: ValidRequest<'submitReport'>,
+  nowMs: number,
+): Promise<Report> {
+  const id = uuidFrom(`${userId}/${clientId}`, REPORT_NAMESPACE);
+  const { date } = vietnamTime(nowMs);
+
+  return db().runTransaction(async tx => {
+    const user = await readLiveUser(tx, userId);
+    const sent = (await tx.get(reports().doc(id))).data();
+    if (sent) return reportOf(sent);
+
+    // A call that began before midnight must not wipe the count of the new day.
+    const day =
+      user.reportDay && user.reportDay.date >= date
+        ? user.reportDay
+        : { date, ids: [] as string[] };
+    if (day.ids.includes(id)) throw new ApiError('not_found');
+    if (day.ids.length >= REPORTS_PER_DAY) throw new ApiError('daily_limit');
+
+    const open = (await findCase(tx, sighting, nowMs)) ?? {
+      id,
+      sighting,
+      mergeKey: mergeKeyOf(sighting),
+      createdAt: nowMs,
+      reportIds: [],
+    };
+    const report: ReportDoc = {
+      id,
+      clientId,
+      userId,
+      caseId: open.id,
+      sighting,
+      note,
+      hasPhoto: photo !== null,
+      status: 'pending',
+      rejectReason: null,
+      createdAt: nowMs,
+    };
+    tx.create(reports().doc(id), report);
+    if (photo) tx.set(photos().doc(id), { jpeg: Buffer.from(photo, 'base64') });
+    tx.set(cases().doc(open.id), {
+      ...open,
+      reportIds: [...open.reportIds, id],
+    });
+    tx.set(userRef(userId), {
+      ...user,
+      reportDay: { ...day, ids: [...day.ids, id] },
+    });
+    return reportOf(report);
+  });
+}
