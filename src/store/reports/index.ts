@@ -1,0 +1,19 @@
+import { MINUTE_MS } from '../../core/time';
+import { services } from '../../shared/services';
+import { onUserChange } from '../account/state';
+import { moderationQueue } from './moderation';
+import { myReports } from './myReports';
+import { dropPhotosWithTheirReports, sendOutbox } from './outbox';
+
+export function startReports(): void {
+  const { online, clock } = services();
+  dropPhotosWithTheirReports();
+  onUserChange(() => {
+    myReports.clear();
+    moderationQueue.clear();
+    void sendOutbox();
+  });
+  online.subscribe(connected => connected && sendOutbox());
+  clock.every(MINUTE_MS, sendOutbox);
+  void sendOutbox();
+}
