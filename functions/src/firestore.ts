@@ -1,0 +1,7 @@
+import { getApps, initializeApp, type App } from 'firebase-admin/app';
+import { getFirestore, type Firestore } from 'firebase-admin/firestore';
+
+/** Made on first use, as the CLI also loads this code just to list the functions. */
+export const adminApp = (): App => getApps()[0] ?? initializeApp();
+
+export const db = (): Firestore => getFirestore(adminApp());

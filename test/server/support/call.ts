@@ -1,0 +1,3 @@
+import { callsTo } from '../../emulators/call';
+
+export const call = callsTo(process.env.FUNCTIONS_URL);
