@@ -69,6 +69,7 @@ export async function nextDelta(
     version: next?.since ?? head.version,
     reset,
     patches: entries.filter(e => e.key > from.key).map(e => e.patch),
+    allNew: reset || head.hazards.some(ref => ref.lastKey === from.key),
     cursor: next && `${next.list}/${next.key}`,
     progress: page ? 1 - totalBytes(later) / totalBytes(head[from.list]) : 1,
   };

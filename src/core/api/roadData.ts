@@ -38,6 +38,8 @@ export interface HazardsDelta {
   /** Apply this reply to an empty cache, not to what the phone holds. */
   reset: boolean;
   patches: HazardPatch[];
+  /** The phone holds none of these hazards, so it can store the blocks unread. */
+  allNew: boolean;
   /** Null once the phone is up to date; until then its copy is not whole. */
   cursor: string | null;
   /** 0 to 1. */

@@ -6,6 +6,8 @@ import {
   makeHazard,
   SIGN_SUBTYPES,
   type Hazard,
+  type HazardKind,
+  type HazardSubtype,
 } from './hazard';
 
 /*
@@ -23,8 +25,15 @@ const [ID_BYTES, TYPE, LAT, LON, BEARING, DETAILS, STAMP] = [
 ];
 const NO_BEARING = 360;
 const STEPS_PER_DEGREE = 1e6;
-const SUBTYPES = ['', 'end', ...CAMERA_SUBTYPES, ...SIGN_SUBTYPES] as const;
 const SUBTYPES_PER_KIND = 32;
+const SUBTYPES: Record<HazardKind, readonly HazardSubtype[]> = {
+  speed_limit: ['', 'end'],
+  camera: ['', ...CAMERA_SUBTYPES],
+  sign: ['', ...SIGN_SUBTYPES],
+  zone_entry: [''],
+  zone_exit: [''],
+  toll: [''],
+};
 
 /** A phone decodes or encodes this many within one screen frame or two. */
 const BLOCK_HAZARDS = 500;
@@ -55,8 +64,11 @@ const toSteps = (degrees: number) => Math.round(degrees * STEPS_PER_DEGREE);
 
 /** The hazard as a block gives it back: to 11 cm and a whole degree. */
 export function asStored(hazard: Hazard): Hazard {
-  const { id, lat, lon, bearingDeg, appliesTo } = hazard;
+  const { id, kind, subtype, lat, lon, bearingDeg, appliesTo } = hazard;
   if (!UUID.test(id)) throw new Error(`Hazard id "${id}" is not a UUID.`);
+  if (!SUBTYPES[kind].includes(subtype)) {
+    throw new Error(`Hazard ${id}: "${subtype}" is not a subtype of ${kind}.`);
+  }
   return {
     ...hazard,
     id: id.toLowerCase(),
@@ -141,7 +153,7 @@ export function encodeBlock(hazards: readonly Hazard[]): string {
     writeId(view, at, hazard.id);
     bytes[at + TYPE] =
       HAZARD_KINDS.indexOf(hazard.kind) * SUBTYPES_PER_KIND +
-      SUBTYPES.indexOf(hazard.subtype);
+      SUBTYPES[hazard.kind].indexOf(hazard.subtype);
     view.setUint16(at + LAT, toSteps(hazard.lat) - south);
     view.setUint16(at + LON, toSteps(hazard.lon) - west);
     view.setUint16(at + BEARING, hazard.bearingDeg ?? NO_BEARING);
@@ -172,12 +184,12 @@ export function decodeBlock(text: string): Hazard[] {
   for (let at = 0; at < bytes.length; at += RECORD_BYTES) {
     const type = view.getUint8(at + TYPE);
     const kind = HAZARD_KINDS[Math.floor(type / SUBTYPES_PER_KIND)];
-    const subtype = SUBTYPES[type % SUBTYPES_PER_KIND];
+    const subtype = kind && SUBTYPES[kind][type % SUBTYPES_PER_KIND];
+    // A type of sign that is newer than this app.
+    if (!kind || subtype === undefined) continue;
     const template = templates[view.getUint16(at + DETAILS)];
     const stamp = stamps[view.getUint16(at + STAMP)];
-    if (!kind || subtype === undefined || !template || !stamp) {
-      throw new Error('Damaged hazard block.');
-    }
+    if (!template || !stamp) throw new Error('Damaged hazard block.');
     const bearing = view.getUint16(at + BEARING);
     hazards.push({
       ...template,

@@ -1,0 +1,27 @@
+import type { Storage } from '../../shared/services/device';
+
+/** Null for a row that is missing, unreadable or in another format: all can be fetched again. */
+export async function readJsonRow<Row extends { format: number }>(
+  storage: Storage,
+  key: string,
+  format: number,
+): Promise<Row | null> {
+  try {
+    const [text] = await storage.read([key]);
+    const row: Row | null = JSON.parse(text ?? 'null');
+    return row?.format === format ? row : null;
+  } catch {
+    return null;
+  }
+}
+
+export async function removeOthers(
+  storage: Storage,
+  prefix: string,
+  inUse: (key: string) => boolean,
+): Promise<void> {
+  const keys = await storage.keys();
+  await storage.remove(
+    keys.filter(key => key.startsWith(prefix) && !inUse(key)),
+  );
+}
