@@ -29,3 +29,20 @@ export function startProgress(label: string, total: number): Progress {
     stop: () => bar.stop(),
   };
 }
+
+/** Goes through a list, showing how far it has got. */
+export function* withProgress<T>(
+  label: string,
+  items: readonly T[],
+): Generator<T> {
+  const progress = startProgress(label, items.length);
+  const stride = Math.ceil(items.length / 1000);
+  try {
+    for (let i = 0; i < items.length; i++) {
+      yield items[i]!;
+      if (i % stride === 0) progress.update(i + 1);
+    }
+  } finally {
+    progress.stop();
+  }
+}

@@ -40,7 +40,7 @@ function parseSpan(word: string): Span | null {
     : null;
 }
 
-function parse(text: string): Rule[] | null {
+export function parseHours(text: string): Rule[] | null {
   const rules: Rule[] = [];
   const plain = text
     .toLowerCase()
@@ -89,14 +89,14 @@ const formatRule = ({ days, spans }: Rule): string =>
  * `Mo-Fr 06:00-09:30 16:00-19:00`. Null if any part cannot be read.
  */
 export const normaliseHours = (text: string): string | null =>
-  parse(text)?.map(formatRule).join('; ') ?? null;
+  parseHours(text)?.map(formatRule).join('; ') ?? null;
 
 const parsed = new Map<string, Rule[] | null>();
 
 /** Whether a sign with these hours binds at this moment. Hours that cannot be read always do. */
 export function inForce(hours: string | null, timeMs: number): boolean {
   if (hours === null) return true;
-  if (!parsed.has(hours)) parsed.set(hours, parse(hours));
+  if (!parsed.has(hours)) parsed.set(hours, parseHours(hours));
   const rules = parsed.get(hours);
   if (!rules) return true;
   const { weekday, minuteOfDay: now } = vietnamTime(timeMs);

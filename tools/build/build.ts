@@ -1,0 +1,81 @@
+import { writeFileSync } from 'node:fs';
+import {
+  DATA_FORMAT,
+  DATA_PRODUCT,
+  dataPaths,
+  type Manifest,
+} from '../../functions/src/dataset';
+import type { Hazard } from '../../src/core/hazards/hazard';
+import { readSurvey } from '../survey/sheets';
+import type { BuildContext } from './context';
+import { readExtract } from './extract';
+import { findHazards, mergeSurvey } from './hazards';
+import type { Omission } from './omissions';
+import { replaceFolder } from './output';
+import { boundsOf, writeRoadCells } from './roads/cells';
+import { findStreetGrid } from './roads/streetGrid';
+
+export interface BuildOptions {
+  osm: string;
+  surveys?: readonly string[];
+  out: string;
+  /** Leaves out routing and search. */
+  alertsOnly?: boolean;
+}
+
+export interface BuildResult {
+  manifest: Manifest;
+  hazards: readonly Hazard[];
+  /** What could not be used from the OSM file. */
+  omissions: Omission[];
+  /** What was not read from the survey sheets. */
+  notes: string[];
+}
+
+/** A function of its own, so that the road network is freed before routing needs the memory. */
+async function buildAlerts(osm: string, surveyed: Hazard[], dir: string) {
+  const paths = dataPaths(dir);
+  const extract = await readExtract(osm);
+  const { nodes, network } = extract;
+  const inStreetGrid = findStreetGrid(network);
+  const roadCounts = writeRoadCells(paths.roads, network, inStreetGrid);
+  const hazards = mergeSurvey(findHazards(extract), surveyed);
+  writeFileSync(
+    paths.hazards,
+    hazards.map(hazard => `${JSON.stringify(hazard)}\n`).join(''),
+  );
+  const context: BuildContext = { osm, dir, nodes, hazards, inStreetGrid };
+  const omissions = extract.omissions.list();
+  return { context, bounds: boundsOf(network), roadCounts, omissions };
+}
+
+/** Turns an OSM file and survey sheets into a data folder. On failure, `out` stays as it was. */
+export async function buildData({
+  osm,
+  surveys = [],
+  out,
+  alertsOnly = false,
+}: BuildOptions): Promise<BuildResult> {
+  const { hazards: surveyed, notes } = readSurvey(surveys);
+  return replaceFolder(out, async dir => {
+    const { context, bounds, roadCounts, omissions } = await buildAlerts(
+      osm,
+      surveyed,
+      dir,
+    );
+    const { hazards } = context;
+    const places = 0;
+    const manifest: Manifest = {
+      product: DATA_PRODUCT,
+      format: DATA_FORMAT,
+      alertsOnly,
+      bounds,
+      counts: { hazards: hazards.length, ...roadCounts, places },
+    };
+    writeFileSync(
+      dataPaths(dir).manifest,
+      `${JSON.stringify(manifest, null, 2)}\n`,
+    );
+    return { manifest, hazards, omissions, notes };
+  });
+}

@@ -1,0 +1,92 @@
+import {
+  bearingDeg,
+  distanceM,
+  travel,
+  type LatLon,
+} from '../../../src/core/geo/point';
+import type { Direction } from '../../osm/access';
+import type { Passage } from '../../osm/roadTags';
+import type { Network, Way } from './network';
+
+/** A place on a road, and the way that traffic faces there. */
+export interface Pose extends LatLon {
+  bearingDeg: number;
+}
+
+export const turnedRound = (pose: Pose): Pose => ({
+  ...pose,
+  bearingDeg: (pose.bearingDeg + 180) % 360,
+});
+
+/** A road as seen from one of its nodes, as far as the next junction or the end of the way. */
+export class Arm {
+  readonly way: Way;
+
+  private constructor(
+    private readonly network: Network,
+    readonly vertex: number,
+    private readonly step: 1 | -1,
+  ) {
+    this.way = network.wayAt(vertex);
+  }
+
+  /** Every arm of the node that these vertices share. */
+  static allAt(network: Network, vertices: readonly number[]): Arm[] {
+    const arms: Arm[] = [];
+    for (const vertex of vertices) {
+      const { first, last } = network.wayAt(vertex);
+      if (vertex > first) arms.push(new Arm(network, vertex, -1));
+      if (vertex < last) arms.push(new Arm(network, vertex, 1));
+    }
+    return arms;
+  }
+
+  /** Made of node ids, so it outlasts the splitting and reversing of ways. */
+  get key(): string {
+    const { network, vertex, step } = this;
+    return `${network.nodeIdAt(vertex)}>${network.nodeIdAt(vertex + step)}`;
+  }
+
+  /** The direction along the way of traffic that arrives by this arm. */
+  get arrival(): Direction {
+    return this.step === 1 ? 'backward' : 'forward';
+  }
+
+  get departure(): Direction {
+    return this.step === 1 ? 'forward' : 'backward';
+  }
+
+  get inbound(): Passage {
+    return this.way.rules[this.arrival];
+  }
+
+  get outbound(): Passage {
+    return this.way.rules[this.departure];
+  }
+
+  /** The vertex at the far end. */
+  get end(): number {
+    const limit = this.step === 1 ? this.way.last : this.way.first;
+    let at = this.vertex + this.step;
+    while (at !== limit && !this.network.isShared(at)) at += this.step;
+    return at;
+  }
+
+  points(): LatLon[] {
+    return Array.from(
+      { length: Math.abs(this.end - this.vertex) + 1 },
+      (_, i) => this.network.pointAt(this.vertex + i * this.step),
+    );
+  }
+
+  /** Facing away from the node, this far out but never past the middle, where the next junction is nearer. */
+  poseAt(metres: number): Pose {
+    const points = this.points();
+    const lengths = points.slice(1).map((p, i) => distanceM(points[i]!, p));
+    let left = Math.min(metres, lengths.reduce((a, b) => a + b) / 2);
+    let i = 0;
+    while (i < lengths.length - 1 && left >= lengths[i]!) left -= lengths[i++]!;
+    const bearing = bearingDeg(points[i]!, points[i + 1]!);
+    return { ...travel(points[i]!, left, bearing), bearingDeg: bearing };
+  }
+}

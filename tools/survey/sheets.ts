@@ -1,0 +1,66 @@
+import { readFileSync, statSync } from 'node:fs';
+import { dequal } from 'dequal';
+import type { Hazard } from '../../src/core/hazards/hazard';
+import { readTable } from '../csv/table';
+import { OPTIONAL_COLUMNS, readRow, REQUIRED_COLUMNS } from './row';
+
+/** About a million rows, five times the hazards of the whole country. */
+const LARGEST_SHEET_MB = 100;
+
+export interface Survey {
+  hazards: Hazard[];
+  /** One line for each sheet that has columns which were not read. */
+  notes: string[];
+}
+
+function openSheet(file: string) {
+  if (statSync(file).size > LARGEST_SHEET_MB * 1e6) {
+    throw new Error(`it is over ${LARGEST_SHEET_MB} MB; split it`);
+  }
+  const text = readFileSync(file, 'utf8');
+  return readTable(text, REQUIRED_COLUMNS, OPTIONAL_COLUMNS);
+}
+
+/** Reads survey sheets. If any row is bad, throws one error that names every bad row and its cause. */
+export function readSurvey(files: readonly string[]): Survey {
+  const byId = new Map<string, { hazard: Hazard; where: string }>();
+  const problems: string[] = [];
+  const notes: string[] = [];
+
+  function add(hazard: Hazard, where: string, hasId: boolean): void {
+    const earlier = byId.get(hazard.id);
+    if (!earlier) byId.set(hazard.id, { hazard, where });
+    else if (!dequal(earlier.hazard, hazard)) {
+      const shared = hasId ? 'id' : 'kind, position and direction';
+      problems.push(
+        `${where}: has the same ${shared} as ${earlier.where}, but other values`,
+      );
+    }
+  }
+
+  for (const file of files) {
+    let sheet;
+    try {
+      sheet = openSheet(file);
+    } catch (error) {
+      problems.push(`${file}: ${(error as Error).message}`);
+      continue;
+    }
+    if (sheet.otherHeadings.length > 0) {
+      notes.push(
+        `${file}: columns not read: ${sheet.otherHeadings.join(', ')}`,
+      );
+    }
+    for (const { line, cells, problem } of sheet.rows) {
+      const where = `${file}, line ${line}`;
+      const read = problem ? [problem] : readRow(cells);
+      if (Array.isArray(read)) problems.push(`${where}: ${read.join('; ')}`);
+      else add(read, where, cells.id !== '');
+    }
+  }
+
+  if (problems.length > 0) {
+    throw new Error([...problems, 'Nothing was built.'].join('\n'));
+  }
+  return { hazards: Array.from(byId.values(), row => row.hazard), notes };
+}
