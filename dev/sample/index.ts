@@ -6,9 +6,14 @@ import { expressway } from './expressway';
 import { nationalRoad } from './nationalRoad';
 import { osmXml } from './osm';
 import { saigon } from './saigon';
+import { sceneryOf } from './scenery';
 import { vungTau } from './vungTau';
 
 export { DRIVES, SPOTS } from './drives';
+
+const region = joined(saigon, nationalRoad, expressway, vungTau);
+
+export const sampleScenery = () => sceneryOf(region);
 
 /**
  * Writes the sample region as the two inputs of a road data build, and returns
@@ -18,7 +23,6 @@ export function writeSampleRegion(dir: string): {
   osm: string;
   survey: string;
 } {
-  const region = joined(saigon, nationalRoad, expressway, vungTau);
   const columns = [...new Set(region.survey.flatMap(row => Object.keys(row)))];
   const osm = join(dir, 'sample.osm');
   const survey = join(dir, 'sample-survey.csv');

@@ -68,7 +68,7 @@ function tollStation(name: string, alongM: number, feeByGroup: string): Area {
   };
 }
 
-const hillside = frame(at(PASS_TURN_M));
+export const hillside = frame(at(PASS_TURN_M));
 // prettier-ignore
 export const PASS = curve(
   hillside(0, 0), hillside(0, 500), hillside(420, 560), hillside(420, 680), hillside(60, 720),

@@ -39,6 +39,8 @@ export const MAI_CHI_THO = curve(grid(0, -1350), grid(250, -2000), km(3, -0.7), 
 // prettier-ignore
 export const NGUYEN_HUU_CANH = curve(grid(950, 0), grid(1700, 0), grid(2400, -150), grid(3300, -100));
 // prettier-ignore
+export const CANAL_STREET = curve(grid(-1080, 2350), grid(-300, 2250), grid(500, 2500), grid(1400, 1900), grid(1550, 760));
+// prettier-ignore
 const VO_NGUYEN_GIAP = curve(grid(3700, -700), km(4.4, 2.5), AN_PHU);
 
 // prettier-ignore
@@ -97,7 +99,7 @@ const streets = [
   street('tertiary', 'Cao Thắng', inland(-1800, 760, 1700)),
   street('secondary', 'Nguyễn Văn Cừ', inland(-2100, -600, 760)),
   street('secondary', 'Lý Thái Tổ', inland(-2100, 760, 1700)),
-  street('tertiary', 'Hoàng Sa', curve(grid(-1080, 2350), grid(-300, 2250), grid(500, 2500), grid(1400, 1900), grid(1550, 760))),
+  street('tertiary', 'Hoàng Sa', CANAL_STREET),
 
   street('primary', 'Xô Viết Nghệ Tĩnh', curve(grid(1750, 760), grid(2300, 760), grid(3000, 1500)), AVENUE),
   street('secondary', 'Nguyễn Hữu Cảnh', NGUYEN_HUU_CANH, AVENUE),

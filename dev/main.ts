@@ -1,0 +1,30 @@
+import { Command, InvalidArgumentError } from 'commander';
+import { run } from '../tools/cli/run';
+import { startPreview, type PreviewOptions } from './server/start';
+
+function parsePort(text: string): number {
+  const port = Number(text);
+  if (Number.isInteger(port) && port > 0 && port < 65_536) return port;
+  throw new InvalidArgumentError('Give a number from 1 to 65535.');
+}
+
+run(
+  new Command('dev')
+    .description(
+      'Serves the app in a phone frame beside a drive simulator, against the Firebase emulators.',
+    )
+    .option(
+      '--osm <file>',
+      'an .osm.pbf or OSM XML file, in place of the sample region',
+    )
+    .option('--survey <csv...>', 'survey sheets to publish with it')
+    .option('--port <number>', 'the port to serve on', parsePort, 5173)
+    .action(async (options: PreviewOptions) => {
+      const { url, logFile, stop } = await startPreview(options);
+      for (const signal of ['SIGINT', 'SIGTERM']) {
+        process.on(signal, () => stop().then(() => process.exit()));
+      }
+      console.log(`\nVững Lái is at ${url}`);
+      console.error(`The emulators log to ${logFile}. Ctrl-C ends all of it.`);
+    }),
+);
