@@ -2,6 +2,22 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { services } from '../shared/services';
 
+/**
+ * Every stored row. They are listed because Metro evaluates a module only when it
+ * is first used, so a store may not exist yet when the rows are read.
+ */
+const NAMES = [
+  'account',
+  'drive',
+  'engine',
+  'onboarding',
+  'outbox',
+  'places',
+  'settings',
+  'sync',
+  'trip',
+] as const;
+
 /** The stores whose last save failed. Their state is whole in memory, and is saved again. */
 export const useUnsaved = create<{ names: readonly string[] }>(() => ({
   names: [],
@@ -15,9 +31,10 @@ function markSaved(name: string, saved: boolean): void {
   });
 }
 
+const readAtLaunch = new Map<string, string | null>();
+
 const rows = {
-  getItem: async (name: string) =>
-    (await services().storage.read([name]))[0] ?? null,
+  getItem: (name: string) => readAtLaunch.get(name) ?? null,
   setItem: (name: string, value: string) =>
     services()
       .storage.write({ [name]: value })
@@ -29,7 +46,7 @@ const rows = {
 };
 
 interface Entry {
-  load(): Promise<void> | void;
+  load(): void;
   save(): void;
   reset(): void;
 }
@@ -41,7 +58,7 @@ const entries = new Map<string, Entry>();
  */
 export function createStored<State extends object>(
   options: {
-    name: string;
+    name: (typeof NAMES)[number];
     version: number;
     migrate?: (old: unknown, version: number) => State;
   },
@@ -51,7 +68,6 @@ export function createStored<State extends object>(
     persist(() => initial, {
       ...options,
       storage: createJSONStorage(() => rows),
-      skipHydration: true,
     }),
   );
   entries.set(options.name, {
@@ -63,7 +79,9 @@ export function createStored<State extends object>(
 }
 
 export async function loadStored(): Promise<void> {
-  await Promise.all([...entries.values()].map(entry => entry.load()));
+  const values = await services().storage.read(NAMES);
+  NAMES.forEach((name, index) => readAtLaunch.set(name, values[index] ?? null));
+  entries.forEach(entry => entry.load());
 }
 
 export function retryUnsaved(): void {
