@@ -1,7 +1,10 @@
+import pLimit from 'p-limit';
+
 /** Keeps a moving set of cells loaded: reads the new ones and lets go of those left behind. */
 export class CellWindow<Content> {
   private wanted = new Set<number>();
-  private reading: Promise<unknown> = Promise.resolve();
+  /** One read at a time, so that an older one never lands on a newer and fixes get in between. */
+  private readonly inTurn = pLimit(1);
 
   constructor(
     private readonly read: (
@@ -22,18 +25,18 @@ export class CellWindow<Content> {
     await Promise.all(
       changed
         .filter(cell => this.wanted.has(cell))
-        .map(cell => this.load(cell)),
+        .map(cell => this.inTurn(() => this.load(cell))),
     );
   }
 
-  /** One at a time, so that an older read never lands on a newer one and fixes get in between. */
-  private load(cell: number): Promise<void> {
-    const loaded = this.reading.then(async () => {
+  private async load(cell: number): Promise<void> {
+    try {
       const content = await this.read(cell);
       if (this.wanted.has(cell)) this.put(cell, content);
-    });
-    // A cell that could not be read is tried again at the next move.
-    this.reading = loaded.catch(() => this.wanted.delete(cell));
-    return loaded;
+    } catch (error) {
+      // Forgotten, it is read again at the next move.
+      this.wanted.delete(cell);
+      throw error;
+    }
   }
 }

@@ -53,3 +53,14 @@ export function boundsAround({ lat, lon }: LatLon, radiusM: number): Bounds {
   );
   return { south, west, north, east };
 }
+
+export const boundsOf = (points: readonly LatLon[]): Bounds =>
+  points.reduce(
+    (box, { lat, lon }) => ({
+      south: Math.min(box.south, lat),
+      west: Math.min(box.west, lon),
+      north: Math.max(box.north, lat),
+      east: Math.max(box.east, lon),
+    }),
+    { south: 90, west: 180, north: -90, east: -180 },
+  );

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { t } from '../../i18n';
 import { services } from '../../shared/services';
 import { usePermissions } from '../permissions';
@@ -6,7 +7,7 @@ import { useDrive } from './state';
 
 /** The text of the service's notification; null while it is not running. */
 let shownBody: string | null = null;
-let calls = Promise.resolve();
+const inTurn = pLimit(1);
 
 async function reconcile(onStopPressed: () => void): Promise<void> {
   const { background, foreground } = services();
@@ -34,7 +35,7 @@ async function reconcile(onStopPressed: () => void): Promise<void> {
 export function startBackgroundService(onStopPressed: () => void): void {
   // In turn, so that a late update never revives a stopped service. A failed call is made again at the next fix.
   const update = () => {
-    calls = calls.then(() => reconcile(onStopPressed)).catch(console.warn);
+    inTurn(() => reconcile(onStopPressed)).catch(console.warn);
   };
   useDrive.subscribe(update);
   usePermissions.subscribe(update);

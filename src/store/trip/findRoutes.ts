@@ -1,3 +1,4 @@
+import { ApiError } from '../../core/api/errors';
 import type { Route } from '../../core/api/geo';
 import type { LatLon } from '../../core/geo/point';
 import type { Plan } from '../../core/guidance/journey';
@@ -9,12 +10,13 @@ import { useSettings } from '../settings';
 /** Names such as "Home" stay on the phone. */
 const pointOf = ({ lat, lon }: LatLon) => ({ lat, lon });
 
-/** Routes for the driver's own vehicle, starting in its direction of travel if it is under way. */
-export async function findRoutes(origin: LatLon, plan: Plan): Promise<Route[]> {
+/** Routes from here for the driver's own vehicle, starting in its direction of travel if it is under way. */
+export async function findRoutes(plan: Plan): Promise<Route[]> {
   const { state, underWay } = useDrive.getState();
+  if (!state.position) throw new ApiError('no_position');
   const vehicle = vehicleFrom(useSettings.getState());
   const { routes } = await services().backend.call('routes', {
-    origin: pointOf(origin),
+    origin: pointOf(state.position),
     destination: pointOf(plan.destination),
     waypoints: plan.waypoints.map(pointOf),
     headingDeg: underWay ? state.headingDeg : null,

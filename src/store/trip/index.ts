@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import type { DriveState } from '../../core/alerts/types';
-import { ApiError, errorCodeOf, type ErrorCode } from '../../core/api/errors';
+import { errorCodeOf, type ErrorCode } from '../../core/api/errors';
 import { Guide, type Progress } from '../../core/guidance/guide';
 import { lineOf, type Journey, type Plan } from '../../core/guidance/journey';
 import { directionSentence } from '../../i18n/speech/directionSentence';
@@ -78,9 +78,7 @@ export function beginTrip(journey: Journey): void {
 
 /** Routes afresh from where the vehicle is. On failure it rejects, and the trip stays as it was. */
 export async function replan(plan: Plan): Promise<void> {
-  const { position } = useDrive.getState().state;
-  if (!position) throw new ApiError('no_position');
-  const request = (awaited = findRoutes(position, plan));
+  const request = (awaited = findRoutes(plan));
   try {
     const [route] = await request;
     if (route && awaited === request) follow({ ...plan, route });
