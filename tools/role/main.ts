@@ -1,7 +1,7 @@
 import { Argument, Command } from 'commander';
-import { initializeApp } from 'firebase-admin/app';
 import { auth, nullIfNoUser } from '../../functions/src/account/caller';
 import { run } from '../cli/run';
+import { connect } from '../publish/connect';
 
 const ROLES = { grant: 'moderator', withdraw: 'driver' };
 
@@ -10,7 +10,7 @@ async function setRole(
   who: string,
   { project }: { project: string },
 ): Promise<void> {
-  initializeApp({ projectId: project });
+  await connect(project);
   const lookUp = who.includes('@')
     ? auth().getUserByEmail(who)
     : auth().getUser(who);

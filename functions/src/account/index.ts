@@ -15,12 +15,12 @@ export const syncProfile = callable(
 /** It accepts the token of a user who is already gone, so that a retry can finish the job. */
 export const deleteAccount = callable(
   'deleteAccount',
-  { timeoutSeconds: 300 },
+  { timeoutSeconds: 300, secrets: ['APPLE_SIGN_IN_KEY'] },
   async ({ apple }, caller) => {
     const userId = tokenUserId(caller);
     if (apple) {
       // The data goes even when Apple cannot be reached.
-      await revokeAppleToken(apple, process.env.APPLE_SIGN_IN ?? '').catch(
+      await revokeAppleToken(apple, process.env.APPLE_SIGN_IN_KEY ?? '').catch(
         (error: Error) =>
           logger.warn('Apple token not revoked', { type: error.name }),
       );

@@ -26,7 +26,7 @@ export const describeCase = (reportId: string) =>
       const open = await readCase(tx, reportId);
       const [members, published] = await Promise.all([
         tx.getAll(...open.reportIds.map(id => reports().doc(id))),
-        openPublished(db(), tx),
+        openPublished(tx),
       ]);
       return {
         ...caseOf(open),
@@ -75,14 +75,14 @@ async function publish(
   sighting: Sighting,
   edit: MapEdit | null,
 ) {
-  const published = await openPublished(db(), tx);
+  const published = await openPublished(tx);
   const nearby = await hazardsNear(published, sighting, NEARBY_M);
   const change = changeOf(
     edit ?? suggestedEdit(sighting, nearby),
     sighting,
     nearby,
   );
-  await changeCommunityHazard(db(), tx, published, change);
+  await changeCommunityHazard(tx, published, change);
   return change.after?.id ?? null;
 }
 

@@ -49,7 +49,7 @@ function isCoherent(type: ReportType & { value: number | null }): boolean {
 
 const spot = latLonSchema.extend(signFace);
 
-const sightingSchema = z
+export const sightingSchema = z
   .discriminatedUnion('kind', [
     spot.extend({ ...hazardType, kind: hazardType.kind.exclude(['toll']) }),
     spot.extend({
@@ -79,11 +79,11 @@ const hazardDetailsSchema = z
       z.array(z.int().min(0).max(MAX_FEE_VND)).length(TOLL_GROUPS.length),
     ),
   })
-  .refine(isCoherent);
+  .refine(isCoherent, { path: ['value'] });
 /** The part of a hazard that a moderator writes. */
 export type HazardDetails = z.infer<typeof hazardDetailsSchema>;
 
-const mapEditSchema = z.discriminatedUnion('action', [
+export const mapEditSchema = z.discriminatedUnion('action', [
   z.object({ action: z.literal('add'), details: hazardDetailsSchema }),
   z.object({
     action: z.literal('correct'),

@@ -41,7 +41,7 @@ export function detailsOfHazard(hazard: Hazard): HazardDetails {
 export function suggestedEdit(
   sighting: Sighting,
   nearby: readonly Hazard[],
-): MapEdit | null {
+): Exclude<MapEdit, { action: 'remove' }> | null {
   const seen = detailsOfSighting(sighting);
   if (!seen) return null;
   const known = nearby.find(hazard =>

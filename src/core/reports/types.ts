@@ -31,6 +31,12 @@ export const HAZARD_TYPES: readonly HazardType[] = HAZARD_KINDS.flatMap(kind =>
   SUBTYPES[kind].map(subtype => ({ kind, subtype })),
 );
 
+/** A toll station needs a name and fees, so drivers report one as a change. */
+export const REPORT_TYPES: readonly ReportType[] = [
+  ...HAZARD_TYPES.filter(type => type.kind !== 'toll'),
+  ...CHANGE_SUBTYPES.map(subtype => ({ kind: 'change' as const, subtype })),
+];
+
 export const sameType = (a: ReportType, b: ReportType): boolean =>
   a.kind === b.kind && a.subtype === b.subtype;
 

@@ -1,4 +1,5 @@
 import { dequal } from 'dequal';
+import pLimit from 'p-limit';
 import { create } from 'zustand';
 import { CONSENT_TEXT_VERSION } from '../../core/api/account';
 import { errorCodeOf, type ErrorCode } from '../../core/api/errors';
@@ -10,7 +11,6 @@ import { services } from '../../shared/services';
 import { usePlaces } from '../places';
 import { changeSettings, useSettings } from '../settings';
 import { createStored } from '../stored';
-import { takeTurns } from './inTurn';
 import { callAsUser, currentUserId, onUserChange } from './state';
 
 /** Long enough for a slider to come to rest. */
@@ -33,7 +33,7 @@ export const useSync = createStored<Sync>(
 /** Why the last exchange failed; null when it worked. */
 export const useSyncError = create<ErrorCode | null>(() => null);
 
-const inTurn = takeTurns();
+const inTurn = pLimit(1);
 /** True while the stores change for a reason other than the driver's own edit. */
 let quiet = false;
 let settleTimer: ReturnType<typeof setTimeout> | undefined;

@@ -1,8 +1,8 @@
 import { nanoid } from 'nanoid/non-secure';
+import pLimit from 'p-limit';
 import { errorCodeOf, type ErrorCode } from '../../core/api/errors';
 import type { Report, Sighting } from '../../core/api/reports';
 import { services } from '../../shared/services';
-import { takeTurns } from '../account/inTurn';
 import { callAsUser, currentUserId } from '../account/state';
 import { createStored } from '../stored';
 import { myReports } from './myReports';
@@ -37,7 +37,7 @@ export const useOutbox = createStored<{ reports: Unsent[] }>(
   { reports: [] },
 );
 
-const inTurn = takeTurns();
+const inTurn = pLimit(1);
 
 export function discardUnsent(clientId: string): void {
   useOutbox.setState(({ reports }) => ({

@@ -2,11 +2,17 @@ import { create } from 'zustand';
 import { errorCodeOf, type ErrorCode } from '../../core/api/errors';
 import type { Cursor, Page } from '../../core/api/reports';
 
-export interface PagedList<Item> extends Page<Item> {
+interface PagedList<Item> extends Page<Item> {
   /** False until the server has answered once. */
   loaded: boolean;
   loading: boolean;
   error: ErrorCode | null;
+}
+
+export interface PagedListHandle {
+  use(): PagedList<unknown>;
+  refresh(): Promise<void>;
+  loadMore(): Promise<void>;
 }
 
 /** A list that the server sends a page at a time. What it has stays in view when a load fails. */
