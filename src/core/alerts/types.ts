@@ -16,6 +16,11 @@ export interface EngineOptions {
   cameraWarnM: number;
 }
 
+/** What outlasts a restart: the last town sign passed, and where the vehicle was. */
+export interface EngineMemory extends LatLon {
+  populated: boolean;
+}
+
 export interface Limit {
   kmh: number;
   /** `estimate` rests on a populated area inferred from the street grid. */
@@ -61,6 +66,8 @@ export type AlertType =
   | 'speeding'
   | 'slow_down'
   | 'limit'
+  /** A limit sign that changes nothing: never spoken. */
+  | 'limit_repeat'
   | 'zone_entry'
   | 'zone_exit'
   | 'sign'
@@ -76,6 +83,9 @@ export interface AlertEvent {
   /** False for what is only shown, such as a parking ban or an estimated limit. */
   spoken: boolean;
 }
+
+/** An event as a rule raises it. */
+export type Alert = Omit<AlertEvent, 'limitKmh'>;
 
 export interface EngineOutput {
   state: DriveState;

@@ -1,0 +1,156 @@
+import { travel, type LatLon } from '../geo/point';
+import type { Motion } from '../roads/estimate';
+import type { RoadGraph } from '../roads/graph';
+import { angleBetween, type Line } from '../roads/line';
+import { Matcher } from '../roads/matcher';
+import { driveOn, pathsFrom, type Leg, type Place } from '../roads/path';
+import { RouteProgress } from '../roads/routeProgress';
+import type { Surroundings } from './surroundings';
+
+/** Alerts need the heading to be this close to the direction of the road. */
+export const HEADING_DEG = 25;
+/** A vehicle that drives this far without once heading along its matched road is on an unmapped one. */
+const UNMAPPED_AFTER_M = 60;
+const UNMAPPED_AFTER_FIXES = 4;
+/** A heading lags on a bend, so the road counts from this far back. */
+const LAG_M = 10;
+
+/** Where the vehicle is at one moment. */
+export interface Situation {
+  timeMs: number;
+  position: LatLon;
+  /** The last one known; null until the vehicle has moved. */
+  headingDeg: number | null;
+  speedMps: number;
+  odometerM: number;
+  /** Likeliest first; empty where no road is known. */
+  places: readonly Place[];
+  /** The distance along the route, while the vehicle follows one. */
+  routeM: number | null;
+  /** It heads along the road or route that it is on. */
+  aligned: boolean;
+}
+
+function headsAlong(line: Line, alongM: number, headingDeg: number): boolean {
+  const last = line.segmentAt(alongM);
+  for (let i = line.segmentAt(alongM - LAG_M); i <= last; i++) {
+    if (angleBetween(headingDeg, line.bearings[i]!) <= HEADING_DEG) return true;
+  }
+  return false;
+}
+
+/** The roads ahead, likeliest first: those under the route, or else those straight on. */
+export function pathsAhead(
+  { places, routeM }: Situation,
+  { straightOn, routeRoads }: Surroundings,
+  horizonM: number,
+): Leg[][] {
+  return routeRoads && routeM !== null
+    ? pathsFrom(
+        places.slice(0, 1),
+        leg => routeRoads.after(leg.arc, routeM + leg.startM),
+        horizonM,
+      )
+    : pathsFrom(
+        places,
+        (leg, approach) => straightOn.from(leg.arc, approach),
+        horizonM,
+      );
+}
+
+/** Where the vehicle should be by a later time, if it keeps its speed. Null if its road ends first. */
+export function reckon(
+  from: Situation,
+  around: Surroundings,
+  timeMs: number,
+): Situation | null {
+  const metres = (from.speedMps * (timeMs - from.timeMs)) / 1000;
+  const routeM = from.routeM === null ? null : from.routeM + metres;
+  const [path] = pathsAhead(from, around, metres);
+  const place = path && driveOn(from.places[0]!, path, metres);
+  const next = {
+    ...from,
+    timeMs,
+    odometerM: from.odometerM + metres,
+    places: place ? [place] : [],
+    routeM,
+  };
+  const on = (line: Line, alongM: number) => ({
+    ...next,
+    position: line.pointAt(alongM),
+    headingDeg: from.headingDeg === null ? null : line.bearingAt(alongM),
+  });
+  if (place) return on(place.trail.arc.line, place.alongM);
+  if (around.route && routeM !== null) return on(around.route, routeM);
+  if (path) return null;
+  return {
+    ...next,
+    position: travel(from.position, metres, from.headingDeg ?? 0),
+  };
+}
+
+/** Places each fix on the road network and on the route. */
+export class Locator {
+  route: RouteProgress | null = null;
+  private readonly matcher: Matcher;
+  private headingDeg: number | null = null;
+  private odometerM = 0;
+  private aligned = false;
+  private askewM = 0;
+  private askewFixes = 0;
+
+  constructor(graph: RoadGraph) {
+    this.matcher = new Matcher(graph);
+  }
+
+  setRoute(points: readonly LatLon[] | null): void {
+    this.route = points && points.length > 1 ? new RouteProgress(points) : null;
+  }
+
+  update(motion: Motion, { straightOn, routeRoads }: Surroundings): Situation {
+    const { route } = this;
+    route?.update(motion);
+    const routeM = route?.following ? route.alongM : null;
+    let places = this.matcher.update(motion, {
+      straightOn,
+      strays: arc => routeM !== null && !routeRoads?.includes(arc, routeM),
+    });
+
+    const { headingDeg } = motion;
+    const [best] = places;
+    if (headingDeg !== null) {
+      const onRoad =
+        best && headsAlong(best.trail.arc.line, best.alongM, headingDeg);
+      this.askewM = onRoad ? 0 : this.askewM + motion.travelledM;
+      this.askewFixes = onRoad ? 0 : this.askewFixes + 1;
+      this.headingDeg = headingDeg;
+      this.aligned =
+        route && routeM !== null
+          ? headsAlong(route.line, routeM, headingDeg)
+          : onRoad !== false || this.isOffMap();
+    }
+    if (this.isOffMap()) places = [];
+    this.odometerM += motion.travelledM;
+
+    const line =
+      places[0]?.trail.arc.line ?? (routeM === null ? null : route?.line);
+    const alongM = places[0]?.alongM ?? routeM ?? 0;
+    return {
+      timeMs: motion.timeMs,
+      position: line?.pointAt(alongM) ?? { lat: motion.lat, lon: motion.lon },
+      headingDeg:
+        line && this.aligned ? line.bearingAt(alongM) : this.headingDeg,
+      speedMps: motion.speedMps,
+      odometerM: this.odometerM,
+      places,
+      routeM,
+      aligned: this.aligned,
+    };
+  }
+
+  private isOffMap(): boolean {
+    return (
+      this.askewM >= UNMAPPED_AFTER_M && this.askewFixes >= UNMAPPED_AFTER_FIXES
+    );
+  }
+}

@@ -1,0 +1,98 @@
+import type { Arc } from './graph';
+import type { Branch } from './straightOn';
+
+/** The arcs that a vehicle has driven, latest first. */
+export interface Trail {
+  arc: Arc;
+  /** Where on the arc it was first placed. */
+  fromM: number;
+  previous: Trail | null;
+}
+
+/** Somewhere that the vehicle may be. */
+export interface Place {
+  trail: Trail;
+  alongM: number;
+  /** 0 to 1. */
+  belief: number;
+}
+
+/** An arc that the vehicle may be about to drive. */
+export interface Leg {
+  arc: Arc;
+  /** From the vehicle to the arc's start: negative for the arc that it is on. */
+  startM: number;
+  belief: number;
+}
+
+/** The ways on from a leg, likeliest first. `approach` is the last arc that was not on a roundabout. */
+export type WaysOn = (leg: Leg, approach: Arc | null) => readonly Branch[];
+
+/** A path less likely than this is not followed. */
+const LEAST_BELIEF = 0.03;
+/** Ends a path that goes round and round. */
+const MOST_LEGS = 120;
+
+function approachOf(trail: Trail | null): Arc | null {
+  while (trail?.arc.road.roundabout) trail = trail.previous;
+  return trail?.arc ?? null;
+}
+
+/**
+ * The paths that lead on from some places, as far as a horizon. The first is
+ * the likeliest from the first place. One that forks off begins at its fork.
+ */
+export function pathsFrom(
+  places: readonly Place[],
+  waysOn: WaysOn,
+  horizonM: number,
+): Leg[][] {
+  const starts = places
+    .filter(({ belief }, i) => i === 0 || belief >= LEAST_BELIEF)
+    .map(({ trail, alongM, belief }) => ({
+      leg: { arc: trail.arc, startM: -alongM, belief },
+      approach: approachOf(trail),
+    }));
+  const paths: Leg[][] = [];
+  for (let i = 0; i < starts.length; i++) {
+    let { leg, approach } = starts[i]!;
+    const path = [leg];
+    paths.push(path);
+    while (path.length < MOST_LEGS) {
+      const { arc, belief } = leg;
+      const startM = leg.startM + arc.line.lengthM;
+      if (startM > horizonM) break;
+      if (!arc.road.roundabout) approach = arc;
+      const branches = waysOn(leg, approach);
+      const main = branches[0];
+      if (!main || main.arc === path[0]!.arc) break;
+      for (let other = 1; other < branches.length; other++) {
+        const fork = branches[other]!;
+        if (belief * fork.share < LEAST_BELIEF) break;
+        starts.push({
+          leg: { arc: fork.arc, startM, belief: belief * fork.share },
+          approach,
+        });
+      }
+      leg = { arc: main.arc, startM, belief: belief * main.share };
+      path.push(leg);
+    }
+  }
+  return paths;
+}
+
+/** Where a vehicle gets to by driving on along the path that starts at its place. Null past the path's end. */
+export function driveOn(
+  place: Place,
+  path: readonly Leg[],
+  metres: number,
+): Place | null {
+  let { trail } = place;
+  for (const { arc, startM } of path) {
+    if (arc !== trail.arc) trail = { arc, fromM: 0, previous: trail };
+    if (metres <= startM + arc.line.lengthM) {
+      return { trail, alongM: metres - startM, belief: 1 };
+    }
+  }
+  return null;
+}

@@ -1,0 +1,147 @@
+import type { Vehicle } from '../vehicles/vehicles';
+import type { Arc } from './graph';
+import { angleBetween } from './line';
+import { ROAD_CLASSES, type Road } from './road';
+
+/** A sharper change of direction at a junction is a turn. */
+const STRAIGHT_DEG = 45;
+/** A road that keeps its name may bend this much at a junction. */
+const BEND_DEG = 100;
+
+// What makes one way on likelier than another, counted in degrees of turn.
+const SAME_NAME_DEG = 20;
+const SAME_WAY_DEG = 10;
+const LOWER_CLASS_DEG = 12;
+const RAMP_DEG = 25;
+/** Each such step makes a way on e times less likely. */
+const DOUBT_DEG = 10;
+
+/** More pieces than any real roundabout has. */
+const RING_ARCS = 40;
+
+export interface Branch {
+  arc: Arc;
+  /** How likely it is beside the likeliest branch, whose share is 1. */
+  share: number;
+}
+
+export const sameName = (a: Road, b: Road): boolean =>
+  (a.name !== '' && a.name === b.name) || (a.ref !== '' && a.ref === b.ref);
+
+export const rankOf = (road: Road): number => ROAD_CLASSES.indexOf(road.class);
+
+function reluctanceDeg(from: Arc, to: Arc, turnDeg: number): number {
+  return (
+    turnDeg +
+    LOWER_CLASS_DEG * Math.max(0, rankOf(to.road) - rankOf(from.road)) +
+    (to.road.link && !from.road.link ? RAMP_DEG : 0) -
+    (sameName(from.road, to.road) ? SAME_NAME_DEG : 0) -
+    (from.edge.wayId === to.edge.wayId ? SAME_WAY_DEG : 0)
+  );
+}
+
+/** Those of the exits that count as straight on, likeliest first. */
+function weigh(from: Arc, exits: readonly Arc[]): Branch[] {
+  const { endDeg } = from;
+  const branches: Branch[] = [];
+  exits.forEach(arc => {
+    const turnDeg = angleBetween(endDeg, arc.startDeg);
+    const sameRoad =
+      from.edge.wayId === arc.edge.wayId || sameName(from.road, arc.road);
+    if (turnDeg > (sameRoad ? BEND_DEG : STRAIGHT_DEG)) return;
+    const share = Math.exp(-reluctanceDeg(from, arc, turnDeg) / DOUBT_DEG);
+    branches.push({ arc, share });
+  });
+  if (branches.length > 1) branches.sort((a, b) => b.share - a.share);
+  return branches.map(({ arc, share }) => ({
+    arc,
+    share: share / branches[0]!.share,
+  }));
+}
+
+const roundTheRing = (arc: Arc): Arc | undefined =>
+  arc.exits.find(exit => exit.road.roundabout && exit.hasTraffic);
+
+/** Where one vehicle goes at each junction if its driver keeps straight on. */
+export class StraightOn {
+  private readonly branches = new Map<Arc, readonly Branch[]>();
+  private readonly ringExits = new Map<Arc, Arc | undefined>();
+
+  constructor(private readonly vehicle: Vehicle) {}
+
+  allows({ classes, road }: Arc): boolean {
+    return (
+      classes.includes(this.vehicle.class) &&
+      (this.vehicle.expressway || !road.expressway)
+    );
+  }
+
+  /** Many one-way streets are two-way for motorcycles. */
+  isWrongWay(arc: Arc): boolean {
+    return !arc.hasTraffic || (!this.allows(arc) && this.allows(arc.reverse));
+  }
+
+  /**
+   * The ways on from an arc, likeliest first: none at a T-junction or a dead end.
+   * On a roundabout they depend on `approach`, the arc that led onto it.
+   */
+  from(arc: Arc, approach: Arc | null = null): readonly Branch[] {
+    if (arc.road.roundabout && approach) {
+      const exit = this.across(approach);
+      if (exit && arc.exits.includes(exit)) return [{ arc: exit, share: 1 }];
+    }
+    let branches = this.branches.get(arc);
+    if (!branches) this.branches.set(arc, (branches = this.choose(arc)));
+    return branches;
+  }
+
+  /** Whether going from one arc to the next is staying on a road, as against turning off it. */
+  continues(from: Arc, to: Arc): boolean {
+    if (from.edge.wayId === to.edge.wayId) return true;
+    if (from.road.link !== to.road.link) return false;
+    return this.from(from).some(
+      ({ arc }, i) => arc === to && (i === 0 || sameName(from.road, to.road)),
+    );
+  }
+
+  /** The arc before this one on the same road. */
+  before(arc: Arc): Arc | undefined {
+    const feeders = arc.reverse.exits.filter(
+      ({ reverse }) => reverse.hasTraffic && this.continues(reverse, arc),
+    );
+    return (weigh(arc.reverse, feeders)[0]?.arc ?? feeders[0])?.reverse;
+  }
+
+  private choose(from: Arc): Branch[] {
+    const { exits } = from;
+    const only = exits.length === 1 ? exits[0] : roundTheRing(from);
+    if (only?.hasTraffic) return [{ arc: only, share: 1 }];
+
+    const withTraffic = exits.filter(arc => !this.isWrongWay(arc));
+    const allowed = withTraffic.filter(arc => this.allows(arc));
+    let branches = weigh(from, allowed);
+    // A closed road straight ahead is still where the driver is heading, and its sign matters.
+    if (branches.length === 0 && allowed.length < withTraffic.length) {
+      branches = weigh(from, withTraffic);
+    }
+    const forced = branches.length === 0 && withTraffic.length === 1;
+    return forced ? [{ arc: withTraffic[0]!, share: 1 }] : branches;
+  }
+
+  /** The exit of a roundabout that best carries on from the road leading onto it. */
+  private across(approach: Arc): Arc | undefined {
+    if (!this.ringExits.has(approach)) {
+      const ring: Arc[] = [];
+      let arc = roundTheRing(approach);
+      while (arc && !ring.includes(arc) && ring.length < RING_ARCS) {
+        ring.push(arc);
+        arc = roundTheRing(arc);
+      }
+      const exits = ring
+        .flatMap(piece => piece.exits)
+        .filter(exit => !exit.road.roundabout && this.allows(exit));
+      this.ringExits.set(approach, weigh(approach, exits)[0]?.arc);
+    }
+    return this.ringExits.get(approach);
+  }
+}
