@@ -17,6 +17,7 @@ export const colors = {
   /** `danger` is under 4.5:1 as text on a card, and under white text. */
   dangerText: '#FF8F87',
   dangerFill: '#B3120A',
+  dangerPanel: 'rgba(92, 8, 6, 0.96)',
   caution: '#FF9500',
   good: '#4CFF91',
   route: '#13BDFF',
