@@ -8,6 +8,7 @@ interface Props<Value> {
   label: string;
   options: readonly { value: Value; label: string; icon?: IconName }[];
   value: Value | null;
+  hint?: string;
   onChange(value: Value): void;
 }
 
@@ -16,6 +17,7 @@ export function Choices<Value extends string | number>({
   label,
   options,
   value,
+  hint,
   onChange,
 }: Props<Value>) {
   return (
@@ -32,6 +34,11 @@ export function Choices<Value extends string | number>({
           />
         ))}
       </View>
+      {hint !== undefined && (
+        <Text variant="caption" color="secondary">
+          {hint}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,0 +1,78 @@
+import { Grid } from '../../core/geo/grid';
+import { distanceM, type LatLon } from '../../core/geo/point';
+import { binds } from '../../core/hazards/binds';
+import type { Hazard } from '../../core/hazards/hazard';
+import type { Vehicle } from '../../core/vehicles/vehicles';
+
+/** Each marker is a native view on the phone. */
+const MAX_MARKERS = 150;
+
+/** From here in, every hazard has room for its marker. The driving view never goes further out. */
+export const STREET_ZOOM = 15;
+/** Further out than this, markers would only bury the map. */
+const REGION_ZOOM = 11;
+
+const STREET_RADIUS_M = 3000;
+/** Bounds the cells that one view reads. */
+const MAX_RADIUS_M = 15_000;
+
+const WORLD_PT = 256;
+const MARKER_SPACING_PT = 44;
+
+/** A view of the map, with its zoom in whole steps. */
+export interface View {
+  centre: LatLon;
+  level: number;
+}
+
+export const levelOf = (zoom: number): number =>
+  Math.min(STREET_ZOOM, Math.round(zoom));
+
+export const radiusAt = (level: number): number =>
+  level < REGION_ZOOM
+    ? 0
+    : Math.min(MAX_RADIUS_M, STREET_RADIUS_M * 2 ** (STREET_ZOOM - level));
+
+function weightOf({ kind, subtype }: Hazard): number {
+  if (kind === 'toll') return 3;
+  if (kind === 'camera') return subtype === 'monitoring' ? 0 : 2;
+  return 1;
+}
+
+/** Of hazards that would overlap, keeps the one that matters most. */
+function thinned(hazards: Hazard[], level: number): Hazard[] {
+  if (level >= STREET_ZOOM) return hazards;
+  const grid = new Grid(
+    Math.round((WORLD_PT * 2 ** level) / 360 / MARKER_SPACING_PT),
+  );
+  return [...grid.group(hazards).values()].map(rivals =>
+    rivals.reduce((best, next) =>
+      weightOf(next) > weightOf(best) ? next : best,
+    ),
+  );
+}
+
+/** The hazards to mark for this vehicle, and how far from the centre they are complete. */
+export function hazardsInView(
+  candidates: readonly Hazard[],
+  { centre, level }: View,
+  vehicle: Vehicle,
+): { hazards: Hazard[]; reachM: number } {
+  // A sign with hours stands there all day, so the map always shows it.
+  const binding = candidates.filter(hazard =>
+    binds({ ...hazard, hours: null }, vehicle, 0),
+  );
+  const radiusM = radiusAt(level);
+  const nearestFirst = thinned(binding, level)
+    .map(hazard => ({ hazard, awayM: distanceM(centre, hazard) }))
+    .filter(({ awayM }) => awayM < radiusM)
+    .sort((a, b) => a.awayM - b.awayM);
+  return {
+    hazards: nearestFirst
+      .slice(0, MAX_MARKERS)
+      .map(({ hazard }) => hazard)
+      // An order that does not depend on the centre, with the weightiest drawn last.
+      .sort((a, b) => weightOf(a) - weightOf(b) || (a.id < b.id ? -1 : 1)),
+    reachM: nearestFirst[MAX_MARKERS]?.awayM ?? radiusM,
+  };
+}
