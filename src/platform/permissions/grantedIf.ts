@@ -1,0 +1,1 @@
+export const grantedIf = (granted: boolean) => (granted ? 'granted' : 'denied');
