@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">VungLai</string>
+  <string name="app_name">Vững Lái</string>
 </resources>

@@ -1,9 +1,12 @@
 <resources>
+  <style name="AppTheme" parent="Theme.AppCompat.NoActionBar">
+    <item name="colorAccent">@color/accent</item>
+    <item name="android:windowBackground">@color/page</item>
+    <item name="android:enforceNavigationBarContrast">false</item>
+    <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+  </style>
 
-    <!-- Base application theme. -->
-    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
-        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
-    </style>
-
+  <style name="LaunchTheme" parent="AppTheme">
+    <item name="android:windowBackground">@drawable/launch_screen</item>
+  </style>
 </resources>
