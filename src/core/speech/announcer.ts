@@ -50,11 +50,8 @@ export class Announcer {
         if (!state.ahead.some(({ hazard }) => hazard.id === id)) ids.delete(id);
       }
     }
-    const heard = events.filter(event => event.spoken);
-    // A zone's sentence names its limit.
-    const zoned = heard.some(isZone);
-    return heard
-      .filter(event => !(zoned && event.type === 'limit'))
+    return events
+      .filter(event => event.spoken)
       .map(event => this.promptFor(event, state));
   }
 

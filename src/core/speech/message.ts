@@ -1,4 +1,5 @@
 import type { AlertEvent, AlertType, DriveState } from '../alerts/types';
+import { isSizeLimit } from '../hazards/binds';
 import type { Hazard } from '../hazards/hazard';
 import type { Priority, SoundGroup, Tone } from './prompt';
 
@@ -47,7 +48,7 @@ export function deliveryOf({
   if (type === 'gps_lost') {
     return { group: 'camera', priority: 'other', tone: 'sign' };
   }
-  return hazard?.subtype.startsWith('max_')
+  return hazard && isSizeLimit(hazard)
     ? { group: 'sign', priority: 'size_limit', tone: 'danger' }
     : { group: 'sign', priority: 'other', tone: 'sign' };
 }

@@ -40,6 +40,7 @@ function written(message: Message, settings: Settings): string {
     case 'slow_down':
       return t('speech.slowDown', { kmh });
     case 'limit':
+    case 'limit_repeat':
       return kmh === null || hazards[0]?.subtype === 'end'
         ? withLimit(t('alerts.subtype.end'))
         : `${t('alerts.limit', { kmh })}.`;
