@@ -15,7 +15,7 @@ import {
   type Draft,
   type Index,
 } from './hazardRows';
-import { readJsonRow, removeOthers } from './rows';
+import { readIndex, removeOthers } from './rows';
 import { storePatches } from './storePatches';
 
 export interface HazardEvents {
@@ -37,7 +37,7 @@ export class HazardCache {
     private readonly backend: Backend,
     private readonly events: HazardEvents,
   ) {
-    this.loaded = readJsonRow<Index>(storage, INDEX_KEY, FORMAT).then(index => {
+    this.loaded = readIndex<Index>(storage, INDEX_KEY, FORMAT).then(index => {
       this.index = index;
     });
   }
@@ -66,7 +66,7 @@ export class HazardCache {
   /** One at a time. If it fails, the old version stays whole and the next one resumes. */
   async sync(): Promise<void> {
     await this.loaded;
-    const saved = await readJsonRow<Draft>(this.storage, DRAFT_KEY, FORMAT);
+    const saved = await readIndex<Draft>(this.storage, DRAFT_KEY, FORMAT);
     try {
       await this.update(saved?.replaces === this.index?.id ? saved : null);
     } catch (error) {
@@ -92,7 +92,7 @@ export class HazardCache {
         cursor: draft?.cursor,
       });
       const { series, version, cursor, reset, patches } = reply;
-      if (!draft && !reset && patches.length === 0) return;
+      if (!draft && !reset && !cursor && version === base?.version) return;
 
       const cells = reset ? {} : (draft?.cells ?? { ...base?.cells });
       await storePatches(this.storage, cells, reply);

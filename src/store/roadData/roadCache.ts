@@ -2,7 +2,7 @@ import type { RoadCellReply } from '../../core/api/roadData';
 import { decodeRoadCell } from '../../core/roads/cellCodec';
 import type { RoadEdge } from '../../core/roads/road';
 import type { Storage } from '../../shared/services/device';
-import { readJsonRow, removeOthers } from './rows';
+import { readIndex, removeOthers } from './rows';
 
 const FORMAT = 1;
 const PREFIX = 'roads:';
@@ -33,7 +33,7 @@ export class RoadCache {
     private readonly storage: Storage,
     private readonly onDamage: (cell: number) => void,
   ) {
-    this.loaded = readJsonRow<Index>(storage, INDEX_KEY, FORMAT).then(index =>
+    this.loaded = readIndex<Index>(storage, INDEX_KEY, FORMAT).then(index =>
       index?.cells.forEach(([cell, hash, bytes]) =>
         this.cells.set(cell, { hash, bytes }),
       ),

@@ -1,7 +1,7 @@
 import type { Storage } from '../../shared/services/device';
 
 /** Null for a row that is missing, unreadable or in another format: all can be fetched again. */
-export async function readJsonRow<Row extends { format: number }>(
+export async function readIndex<Row extends { format: number; cells: object }>(
   storage: Storage,
   key: string,
   format: number,
@@ -9,7 +9,7 @@ export async function readJsonRow<Row extends { format: number }>(
   try {
     const [text] = await storage.read([key]);
     const row: Row | null = JSON.parse(text ?? 'null');
-    return row?.format === format ? row : null;
+    return row?.format === format && row.cells ? row : null;
   } catch {
     return null;
   }
