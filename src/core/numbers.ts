@@ -8,6 +8,6 @@ export const parseDecimal = (text: string): number | null =>
 
 /** Whole đồng: `35.000`, `35,000`, `35 000 đ` or `35000`; otherwise null. */
 export const parseMoney = (text: string): number | null =>
-  /^(\d+|\d{1,3}([.,\s])\d{3}(\2\d{3})*)\s?(đ|₫|vnđ|vnd)?$/i.test(text)
+  /^(\d+|\d{1,3}([.,\s])\d{3}(\2\d{3})*)\s?(đ|đồng|₫|vnđ|vnd)?$/i.test(text)
     ? Number(text.replace(/\D/g, ''))
     : null;

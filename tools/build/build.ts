@@ -12,8 +12,10 @@ import { readExtract } from './extract';
 import { findHazards, mergeSurvey } from './hazards';
 import type { Omission } from './omissions';
 import { replaceFolder } from './output';
-import { boundsOf, writeRoadCells } from './roads/cells';
+import { buildPlaces } from './places';
+import { writeRoadCells } from './roads/cells';
 import { findStreetGrid } from './roads/streetGrid';
+import { buildRouting } from './routing';
 
 export interface BuildOptions {
   osm: string;
@@ -36,7 +38,7 @@ export interface BuildResult {
 async function buildAlerts(osm: string, surveyed: Hazard[], dir: string) {
   const paths = dataPaths(dir);
   const extract = await readExtract(osm);
-  const { nodes, network } = extract;
+  const { nodes, network, features, relations } = extract;
   const inStreetGrid = findStreetGrid(network);
   const roadCounts = writeRoadCells(paths.roads, network, inStreetGrid);
   const hazards = mergeSurvey(findHazards(extract), surveyed);
@@ -44,9 +46,18 @@ async function buildAlerts(osm: string, surveyed: Hazard[], dir: string) {
     paths.hazards,
     hazards.map(hazard => `${JSON.stringify(hazard)}\n`).join(''),
   );
-  const context: BuildContext = { osm, dir, nodes, hazards, inStreetGrid };
+  const context: BuildContext = {
+    osm,
+    dir,
+    nodes,
+    features,
+    relations,
+    hazards,
+    surveyed,
+    inStreetGrid,
+  };
   const omissions = extract.omissions.list();
-  return { context, bounds: boundsOf(network), roadCounts, omissions };
+  return { context, bounds: network.bounds(), roadCounts, omissions };
 }
 
 /** Turns an OSM file and survey sheets into a data folder. On failure, `out` stays as it was. */
@@ -64,7 +75,8 @@ export async function buildData({
       dir,
     );
     const { hazards } = context;
-    const places = 0;
+    const places = alertsOnly ? 0 : await buildPlaces(context);
+    if (!alertsOnly) await buildRouting(context);
     const manifest: Manifest = {
       product: DATA_PRODUCT,
       format: DATA_FORMAT,

@@ -1,7 +1,7 @@
 import type { OsmNode, OsmRelation, Tags } from '../osm/elements';
 import { NodeCollector, type NodeIndex } from '../osm/nodeIndex';
 import { readOsm } from '../osm/read';
-import { readWay } from '../osm/roadTags';
+import { isTollBooth, readWay } from '../osm/roadTags';
 import { Omissions } from './omissions';
 import { NetworkCollector, type Network } from './roads/network';
 
@@ -24,8 +24,7 @@ const FEATURE_KEY = /^(traffic_sign|max(height|width|weight)|enforcement)/;
 
 const isFeature = (tags: Tags): boolean =>
   tags.highway === 'speed_camera' ||
-  tags.highway === 'toll_gantry' ||
-  tags.barrier === 'toll_booth' ||
+  isTollBooth(tags) ||
   tags.railway === 'level_crossing' ||
   tags.man_made === 'surveillance' ||
   Object.keys(tags).some(key => FEATURE_KEY.test(key));

@@ -20,6 +20,7 @@ export function startProgress(label: string, total: number): Progress {
     notTTYSchedule: LOG_INTERVAL_MS,
     fps: process.stderr.isTTY ? 5 : 1000 / LOG_INTERVAL_MS,
     linewrap: true,
+    clearOnComplete: true,
   });
   return {
     update(done) {

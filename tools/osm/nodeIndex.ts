@@ -37,6 +37,21 @@ export class NodeIndex {
     const index = this.indexOf(id);
     return index < 0 ? undefined : this.at(index);
   }
+
+  /**
+   * A way's nodes by rank, cut wherever the file lacks one: a line across the gap would be a
+   * road that is not there. A run may hold one node or none.
+   */
+  runsOf(refs: Iterable<number>): number[][] {
+    const runs: number[][] = [[]];
+    for (const ref of refs) {
+      const index = this.indexOf(ref);
+      const run = runs.at(-1)!;
+      if (index < 0) runs.push([]);
+      else if (index !== run.at(-1)) run.push(index);
+    }
+    return runs;
+  }
 }
 
 export class NodeCollector {

@@ -191,3 +191,6 @@ export function readWay(tags: Tags): WayRules | null {
 
 export const nameOf = (tags: Tags): string =>
   (tags['name:vi'] ?? tags.name ?? '').trim().normalize();
+
+export const isTollBooth = (tags: Tags): boolean =>
+  tags.barrier === 'toll_booth' || tags.highway === 'toll_gantry';

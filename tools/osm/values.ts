@@ -1,4 +1,4 @@
-import { parseDecimal } from '../csv/decimal';
+import { parseDecimal } from '../../src/core/numbers';
 
 /** A figure outside the range is a slip of the mapper's, such as centimetres for metres. */
 const quantity = (unit: RegExp, least: number, most: number) => {

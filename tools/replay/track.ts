@@ -1,6 +1,6 @@
 import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import type { Fix } from '../../src/core/alerts/types';
-import { parseDecimal } from '../csv/decimal';
+import { parseDecimal } from '../../src/core/numbers';
 import { readTable, type Row } from '../csv/table';
 import { parseTime } from './time';
 

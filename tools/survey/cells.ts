@@ -1,4 +1,5 @@
 import { normaliseHours } from '../../src/core/hazards/hours';
+import { parseDecimal, parseMoney } from '../../src/core/numbers';
 import {
   categoriesWhere,
   TOLL_GROUPS,
@@ -7,7 +8,6 @@ import {
   type ByClass,
   type VehicleCategory,
 } from '../../src/core/vehicles/vehicles';
-import { parseDecimal } from '../csv/decimal';
 
 /** Its message finishes a sentence that starts with the column and the value. */
 export class BadCell extends Error {}
@@ -70,11 +70,8 @@ export function degrees(text: string): number {
 
 /** Đồng have no fractions, so `35.000` and `35,000` are both thirty-five thousand. */
 export function fee(text: string): number {
-  const figure = text.replace(/(đồng|đ|₫|vn[dđ])$/i, '').trim();
-  if (!/^(\d+|\d{1,3}([.,\s])\d{3}(\2\d{3})*)$/.test(figure)) {
-    throw new BadCell('is not in whole đồng, such as 35000');
-  }
-  const value = Number(figure.replace(/\D/g, ''));
+  const value = parseMoney(text);
+  if (value === null) throw new BadCell('is not in whole đồng, such as 35000');
   if (value > 0 && value < LEAST_FEE_VND) {
     throw new BadCell(
       `could mean ${value} or ${value}000 đồng; write each fee in full, with no spaces`,

@@ -1,10 +1,11 @@
 import { dequal } from 'dequal';
+import { STATION_LENGTH_M } from '../../../functions/src/routing/tolls';
 import type { Hazard } from '../../../src/core/hazards/hazard';
 import type { Extract } from '../extract';
 import { findCameras } from './cameras';
 import { faceSameWay, indexPoints, sidewaysM } from './nearby';
 import { findNodeSigns } from './signs';
-import { findTolls, STATION_LENGTH_M } from './tolls';
+import { findTolls } from './tolls';
 import { findTurnBans } from './turnBans';
 import { findWayRestrictions } from './wayRestrictions';
 

@@ -1,52 +1,58 @@
+import Flatbush from 'flatbush';
 import {
   bearingDeg,
+  boundsAround,
   distanceM,
   rulerAt,
   turnDeg,
 } from '../../../src/core/geo/point';
 import type { VehicleCategory } from '../../../src/core/vehicles/vehicles';
-import { Arm, type Pose } from '../roads/arm';
-import type { Network } from '../roads/network';
+import type { Passage } from '../../osm/roadTags';
+import type { Arm, Pose } from '../roads/arm';
+import type { Network, Way } from '../roads/network';
 
 /** The lanes of one street, with the islands between them, lie within this of each other. */
 const STREET_WIDTH_M = 30;
 const PARALLEL_DEG = 25;
-/** Lanes are compared this far in, where a fork has finished spreading. */
-const COMPARED_AT_M = 60;
-/** A lane beside this one joins the same cross street or fork, so it is a few junctions away. */
-const SEARCH_M = 80;
+/** Lanes are compared at the sign, and again where a fork has finished spreading. */
+const COMPARED_AT_M = [10, 60];
 
-function runsBeside(arm: Arm, pose: Pose): boolean {
-  const points = arm.points();
+/** The categories that have a lane of their own beside an arm. */
+export type ServedBeside = (arm: Arm) => VehicleCategory[];
+
+function passageBeside(network: Network, way: Way, pose: Pose): Passage | null {
+  const points = network.pointsBetween(way.first, way.last);
   const { point, index, t } = rulerAt(pose.lat).pointOnLine(
     points.map(({ lat, lon }) => [lon, lat]),
     [pose.lon, pose.lat],
   );
-  const endsBefore = index === points.length - 2 && t === 1;
+  // A way that is nearest at one of its ends lies ahead or behind.
+  const abreast = index + t > 0 && index + t < points.length - 1;
+  const gapM = distanceM(pose, { lon: point[0], lat: point[1] });
+  if (!abreast || gapM > STREET_WIDTH_M) return null;
   const bearing = bearingDeg(points[index]!, points[index + 1]!);
-  return (
-    !endsBefore &&
-    distanceM(pose, { lon: point[0], lat: point[1] }) <= STREET_WIDTH_M &&
-    Math.abs(turnDeg(pose.bearingDeg, bearing)) <= PARALLEL_DEG
-  );
+  const angle = Math.abs(turnDeg(pose.bearingDeg, bearing));
+  if (angle <= PARALLEL_DEG) return way.rules.forward;
+  return angle >= 180 - PARALLEL_DEG ? way.rules.backward : null;
 }
 
-/**
- * The categories that have a lane of their own beside this arm. Wide streets are mapped as
- * separate ways for cars and motorbikes, closer together than GPS can tell apart.
- */
-export function servedBeside(network: Network, arm: Arm): VehicleCategory[] {
-  const pose = arm.poseAt(COMPARED_AT_M);
-  const served: VehicleCategory[] = [];
-  const junctions = new Set([network.verticesWith(arm.vertex)[0]!]);
-  for (const junction of junctions) {
-    for (const other of Arm.allAt(network, network.verticesWith(junction))) {
-      if (other.way === arm.way) continue;
-      if (runsBeside(other, pose)) served.push(...other.outbound.open);
-      if (distanceM(pose, network.pointAt(other.end)) <= SEARCH_M) {
-        junctions.add(network.verticesWith(other.end)[0]!);
-      }
-    }
+/** Wide streets are mapped as separate ways for cars and motorbikes, closer than GPS can tell apart. */
+export function indexLanes(network: Network): ServedBeside {
+  const index = new Flatbush(network.ways.length, undefined, Float32Array);
+  for (const { first, last } of network.ways) {
+    const { west, south, east, north } = network.boundsBetween(first, last);
+    index.add(west, south, east, north);
   }
-  return served;
+  index.finish();
+
+  return arm =>
+    COMPARED_AT_M.flatMap(metres => {
+      const pose = arm.poseAt(metres);
+      const { west, south, east, north } = boundsAround(pose, STREET_WIDTH_M);
+      return index
+        .search(west, south, east, north)
+        .map(at => network.ways[at]!)
+        .filter(way => way !== arm.way)
+        .flatMap(way => passageBeside(network, way, pose)?.open ?? []);
+    });
 }

@@ -1,13 +1,12 @@
+import { STATION_LENGTH_M } from '../../../functions/src/routing/tolls';
 import type { Hazard } from '../../../src/core/hazards/hazard';
 import type { Tags } from '../../osm/elements';
-import { isAtLeast, nameOf } from '../../osm/roadTags';
+import { isAtLeast, isTollBooth, nameOf } from '../../osm/roadTags';
 import type { Extract } from '../extract';
 import { faceSameWay, indexPoints, sidewaysM } from './nearby';
 import { osmHazard } from './osmHazard';
 import { passesThrough, type Pass } from './passes';
 
-/** The booths of one station can be staggered this far along the road. */
-export const STATION_LENGTH_M = 300;
 /** From one mapped lane of a station to the next. */
 const LANE_GAP_M = 40;
 
@@ -62,10 +61,7 @@ function middleLane(station: Pass[]): Pass {
 /** One hazard for each direction of each toll station. */
 export function findTolls(extract: Extract): Hazard[] {
   const { features, network, nodes, ferryLandings, omissions } = extract;
-  const booths = features.filter(
-    ({ tags }) =>
-      tags.barrier === 'toll_booth' || tags.highway === 'toll_gantry',
-  );
+  const booths = features.filter(({ tags }) => isTollBooth(tags));
   const ferriesNear = indexPoints(
     ferryLandings.flatMap(id => nodes.get(id) ?? []),
   );

@@ -1,12 +1,15 @@
 import type { Hazard } from '../../../src/core/hazards/hazard';
 import type { RoadClass } from '../../../src/core/roads/road';
-import type { VehicleCategory } from '../../../src/core/vehicles/vehicles';
+import {
+  vehicleOf,
+  type VehicleCategory,
+} from '../../../src/core/vehicles/vehicles';
+import { withProgress } from '../../cli/progress';
 import type { Ban } from '../../osm/restrictions';
 import { isAtLeast, type Passage } from '../../osm/roadTags';
-import { withProgress } from '../../cli/progress';
 import { Arm } from '../roads/arm';
 import type { Network, Way } from '../roads/network';
-import { servedBeside } from './laneBeside';
+import { indexLanes, type ServedBeside } from './laneBeside';
 import { banSign, osmHazard, sizeSign, type Meaning } from './osmHazard';
 import { carriesMotorTraffic } from './passes';
 
@@ -26,10 +29,10 @@ const isAlley = ({ name, rules: { road } }: Way): boolean =>
  */
 function needsSign(
   feeders: Arm[],
-  holdsOn: (passage: Passage) => boolean,
+  warned: (feeder: Arm) => boolean,
   repeatFor: RoadClass | null,
 ): boolean {
-  const unwarned = feeders.filter(feeder => !holdsOn(feeder.inbound));
+  const unwarned = feeders.filter(feeder => !warned(feeder));
   return (
     unwarned.length === feeders.length ||
     unwarned.some(
@@ -38,8 +41,8 @@ function needsSign(
   );
 }
 
-const bans = (ban: Ban, category: VehicleCategory) => (passage: Passage) =>
-  passage.bans.some(
+const isUnder = (ban: Ban, category: VehicleCategory) => (feeder: Arm) =>
+  feeder.inbound.bans.some(
     ({ subtype, categories, hours }) =>
       subtype === ban.subtype &&
       categories.includes(category) &&
@@ -54,55 +57,70 @@ function sizeSigns(arm: Arm, others: Arm[]): Meaning[] {
     .filter(({ subtype, value }) =>
       needsSign(
         feeders,
-        ({ sizeLimits }) =>
-          sizeLimits.some(l => l.subtype === subtype && l.value <= value),
+        ({ inbound }) =>
+          inbound.sizeLimits.some(
+            l => l.subtype === subtype && l.value <= value,
+          ),
         isAtLeast(own, 'tertiary') ? 'tertiary' : own,
       ),
     )
     .map(sizeSign);
 }
 
-/** Those whom a ban newly binds on this arm. */
-function newlyBound(
-  network: Network,
-  arm: Arm,
-  others: Arm[],
-  ban: Ban,
-): VehicleCategory[] {
-  const feedersOf = (category: VehicleCategory) =>
-    others.filter(other => other.inbound.flow.includes(category));
-  if (ban.subtype === 'no_overtaking') {
-    if (!carriesMotorTraffic(arm.outbound)) return [];
-    return ban.categories.filter(c =>
-      needsSign(feedersOf(c), bans(ban, c), null),
-    );
-  }
+const feedersOf = (others: Arm[], category: VehicleCategory): Arm[] =>
+  others.filter(other => other.inbound.flow.includes(category));
 
-  if (
-    ban.hours === null &&
-    ban.categories.includes('car_under9') &&
-    isAlley(arm.way)
-  )
-    return [];
-  const bound = ban.categories.filter(category => {
-    const feeders = feedersOf(category);
-    return (
-      feeders.length > 0 && needsSign(feeders, bans(ban, category), 'tertiary')
-    );
-  });
-  if (bound.length === 0 || ban.hours || arm.way.rules.road.expressway) {
-    return bound;
-  }
-  const served = servedBeside(network, arm);
-  return bound.filter(category => !served.includes(category));
+function overtakingBanBegins(arm: Arm, others: Arm[], ban: Ban) {
+  if (!carriesMotorTraffic(arm.outbound)) return [];
+  return ban.categories.filter(category =>
+    needsSign(feedersOf(others, category), isUnder(ban, category), null),
+  );
 }
 
-function signsOn(network: Network, arm: Arm, others: Arm[]): Meaning[] {
-  const banSigns = arm.outbound.bans.flatMap(ban => {
-    const bound = newlyBound(network, arm, others, ban);
-    return bound.length > 0 ? banSign(ban.subtype, bound, ban.hours) : [];
+function entryBanBegins(arm: Arm, others: Arm[], ban: Ban) {
+  const barsCars = ban.categories.includes('car_under9');
+  if (barsCars && ban.hours === null && isAlley(arm.way)) return [];
+  const { expressway } = arm.way.rules.road;
+  return ban.categories.filter(category => {
+    const feeders = feedersOf(others, category);
+    // Car lanes often get no sign, so a rider who comes by one still needs the expressway's.
+    const warned = (feeder: Arm) =>
+      isUnder(ban, category)(feeder) &&
+      (!expressway || feeder.way.rules.road.expressway);
+    const repeatFor = expressway ? 'residential' : 'tertiary';
+    return feeders.length > 0 && needsSign(feeders, warned, repeatFor);
   });
-  return [...sizeSigns(arm, others), ...banSigns];
+}
+
+/** Whether an entry ban may only be sorting cars and motorbikes into their lanes. */
+function mayBeLaneRule(arm: Arm, { categories, hours }: Ban): boolean {
+  if (arm.way.rules.road.expressway) return false;
+  const barsCars = categories.includes('car_under9');
+  const barsRiders = categories.some(c => vehicleOf(c).class === 'motorcycle');
+  if (hours === null) return barsCars || barsRiders;
+  // Some car lanes take motorbikes in the rush hour.
+  return barsRiders && !barsCars && arm.outbound.open.includes('car_under9');
+}
+
+function banSigns(
+  arm: Arm,
+  others: Arm[],
+  servedBeside: ServedBeside,
+): Meaning[] {
+  return arm.outbound.bans.flatMap(ban => {
+    const entry = ban.subtype === 'no_entry';
+    const bound = (entry ? entryBanBegins : overtakingBanBegins)(
+      arm,
+      others,
+      ban,
+    );
+    const served =
+      entry && bound.length > 0 && mayBeLaneRule(arm, ban)
+        ? servedBeside(arm)
+        : [];
+    const warned = bound.filter(category => !served.includes(category));
+    return warned.length > 0 ? banSign(ban.subtype, warned, ban.hours) : [];
+  });
 }
 
 const isRestricted = (passage: Passage): boolean =>
@@ -114,6 +132,8 @@ export function findWayRestrictions(network: Network): Hazard[] {
   const restricted = network.ways.filter(
     ({ rules }) => isRestricted(rules.forward) || isRestricted(rules.backward),
   );
+  if (restricted.length === 0) return hazards;
+  const servedBeside = indexLanes(network);
   for (const { first, last } of withProgress('Placing signs', restricted)) {
     for (let vertex = first; vertex <= last; vertex++) {
       if (vertex > first && vertex < last && !network.isShared(vertex))
@@ -121,7 +141,11 @@ export function findWayRestrictions(network: Network): Hazard[] {
       const arms = Arm.allAt(network, network.verticesWith(vertex));
       for (const arm of arms.filter(one => one.vertex === vertex)) {
         const others = arms.filter(other => other !== arm);
-        for (const sign of signsOn(network, arm, others)) {
+        const signs = [
+          ...sizeSigns(arm, others),
+          ...banSigns(arm, others, servedBeside),
+        ];
+        for (const sign of signs) {
           const place = arm.poseAt(SIGN_INSIDE_M);
           hazards.push(osmHazard(`${arm.key}/way`, place, sign));
         }

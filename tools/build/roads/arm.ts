@@ -65,23 +65,16 @@ export class Arm {
   }
 
   /** The vertex at the far end. */
-  get end(): number {
+  private get end(): number {
     const limit = this.step === 1 ? this.way.last : this.way.first;
     let at = this.vertex + this.step;
     while (at !== limit && !this.network.isShared(at)) at += this.step;
     return at;
   }
 
-  points(): LatLon[] {
-    return Array.from(
-      { length: Math.abs(this.end - this.vertex) + 1 },
-      (_, i) => this.network.pointAt(this.vertex + i * this.step),
-    );
-  }
-
   /** Facing away from the node, this far out but never past the middle, where the next junction is nearer. */
   poseAt(metres: number): Pose {
-    const points = this.points();
+    const points = this.network.pointsBetween(this.vertex, this.end);
     const lengths = points.slice(1).map((p, i) => distanceM(points[i]!, p));
     let left = Math.min(metres, lengths.reduce((a, b) => a + b) / 2);
     let i = 0;

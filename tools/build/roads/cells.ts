@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import Database from 'libsql';
 import { ROAD_GRID } from '../../../src/core/geo/grid';
-import type { Bounds, LatLon } from '../../../src/core/geo/point';
+import type { LatLon } from '../../../src/core/geo/point';
 import { encodeRoadCell } from '../../../src/core/roads/cellCodec';
 import { withProgress } from '../../cli/progress';
 import { cutWay, edgesOf, type Stretch } from './edges';
@@ -44,20 +44,6 @@ function sortIntoCells(
     }
   }
   return [...byCell].sort(([a], [b]) => a - b);
-}
-
-export function boundsOf(network: Network): Bounds | null {
-  const lastWay = network.ways.at(-1);
-  if (!lastWay) return null;
-  const bounds = { south: 90, west: 180, north: -90, east: -180 };
-  for (let vertex = 0; vertex <= lastWay.last; vertex++) {
-    const { lat, lon } = network.pointAt(vertex);
-    bounds.south = Math.min(bounds.south, lat);
-    bounds.west = Math.min(bounds.west, lon);
-    bounds.north = Math.max(bounds.north, lat);
-    bounds.east = Math.max(bounds.east, lon);
-  }
-  return bounds;
 }
 
 export function writeRoadCells(

@@ -57,11 +57,14 @@ function lineOf(network: Network, [from, to]: Stretch): number[] {
   const ruler = rulerAt(network.pointAt(from).lat);
   const metresEast = ruler.distance([0, 0], [1, 0]);
   const metresNorth = ruler.distance([0, 0], [0, 1]);
-  const points = [];
-  for (let vertex = from; vertex <= to; vertex++) {
-    const { lat, lon } = network.pointAt(vertex);
-    points.push({ x: lon * metresEast, y: lat * metresNorth, lat, lon });
-  }
+  const points = network
+    .pointsBetween(from, to)
+    .map(({ lat, lon }) => ({
+      x: lon * metresEast,
+      y: lat * metresNorth,
+      lat,
+      lon,
+    }));
   const coords: number[] = [];
   for (const point of simplify(points, SIMPLIFY_M, true) as typeof points) {
     coords.push(point.lat, point.lon);

@@ -1,4 +1,4 @@
-import type { LatLon } from '../../../src/core/geo/point';
+import type { Bounds, LatLon } from '../../../src/core/geo/point';
 import { Column, orderById } from '../../osm/column';
 import type { OsmWay } from '../../osm/elements';
 import type { NodeIndex } from '../../osm/nodeIndex';
@@ -51,6 +51,33 @@ export class Network {
     return this.nodes.at(this.nodeOfVertex[vertex]!);
   }
 
+  /** From one vertex of a way to another, in either direction. */
+  pointsBetween(from: number, to: number): LatLon[] {
+    const points = [this.pointAt(from)];
+    const step = Math.sign(to - from);
+    for (let at = from; at !== to; at += step)
+      points.push(this.pointAt(at + step));
+    return points;
+  }
+
+  boundsBetween(first: number, last: number): Bounds {
+    const bounds = { south: 90, west: 180, north: -90, east: -180 };
+    for (let vertex = first; vertex <= last; vertex++) {
+      const { lat, lon } = this.pointAt(vertex);
+      bounds.south = Math.min(bounds.south, lat);
+      bounds.west = Math.min(bounds.west, lon);
+      bounds.north = Math.max(bounds.north, lat);
+      bounds.east = Math.max(bounds.east, lon);
+    }
+    return bounds;
+  }
+
+  /** Null when there are no roads. */
+  bounds(): Bounds | null {
+    const { length } = this.nodeOfVertex;
+    return length > 0 ? this.boundsBetween(0, length - 1) : null;
+  }
+
   nodeIdAt(vertex: number): number {
     return this.nodes.idAt(this.nodeOfVertex[vertex]!);
   }
@@ -93,20 +120,13 @@ export class NetworkCollector {
     this.ways.push({ id, name: nameOf(tags), rules, first, last });
   }
 
-  /** A way is cut at a missing node, as a line across the gap would be a road that is not there. */
   finish(nodes: NodeIndex, onCut: (wayId: number) => void): Network {
     const refs = this.refs.values();
     const vertices = new Column(Int32Array);
     const parts: Way[] = [];
     for (const at of orderById(Float64Array.from(this.ways, way => way.id))) {
       const way = this.ways[at]!;
-      const runs: number[][] = [[]];
-      for (let ref = way.first; ref <= way.last; ref++) {
-        const node = nodes.indexOf(refs[ref]!);
-        const run = runs.at(-1)!;
-        if (node === NONE) runs.push([]);
-        else if (node !== run.at(-1)) run.push(node);
-      }
+      const runs = nodes.runsOf(refs.subarray(way.first, way.last + 1));
       if (runs.length > 1) onCut(way.id);
       for (const run of runs.filter(({ length }) => length >= 2)) {
         const first = vertices.length;
