@@ -1,0 +1,106 @@
+import { distanceM, type LatLon } from '../../../src/core/geo/point';
+import type { PlaceRow } from './layout';
+
+/** A perfect fit is worth being a thousand times further away: ten doublings. */
+const FIT_POINTS = 10;
+const POINTS_PER_DOUBLED_REACH = 0.25;
+/** Typed diacritics raise the names that have them, and hide none. */
+const DIACRITIC_POINTS = 3;
+
+const PART_OF_NAME = 0.35;
+const PER_SHARE_OF_NAME = 0.4;
+const START_OF_NAME = 0.1;
+const UNFINISHED_WORD = 0.12;
+const PER_EXTRA_PHRASE = 0.08;
+/** A shop on Lê Lợi is a poor answer to "Lê Lợi". */
+const STREET_ONLY_SHARE = 0.3;
+
+/** The longest run of the query's words, from `from` on, that a name holds in the same order. */
+function phraseIn(
+  name: readonly string[],
+  query: readonly string[],
+  from: number,
+) {
+  let best = { length: 0, fit: 0 };
+  for (let start = 0; start < name.length; start++) {
+    let length = 0;
+    while (
+      from + length < query.length &&
+      name[start + length] === query[from + length]
+    ) {
+      length++;
+    }
+    const unfinished =
+      from + length === query.length - 1 &&
+      name[start + length]?.startsWith(query[from + length]!);
+    if (unfinished) length++;
+    if (length <= best.length) continue;
+    const fit =
+      length === name.length && !unfinished
+        ? 1
+        : PART_OF_NAME +
+          (PER_SHARE_OF_NAME * length) / name.length +
+          (start === 0 ? START_OF_NAME : 0) -
+          (unfinished ? UNFINISHED_WORD : 0);
+    best = { length, fit };
+  }
+  return best;
+}
+
+/**
+ * How well a query names a place, up to 1. Vietnamese words are single syllables that
+ * recur everywhere, so it is phrases that count: "Hà Nội" hardly fits "Nội thất Thanh Hà".
+ */
+export function fitOf(place: PlaceRow, query: readonly string[]): number {
+  const names = place.names.split('|').map(name => name.split(' '));
+  const joined = query.join('');
+  if (names.some(name => name.join('') === joined)) return 1;
+
+  const street = place.street.split(' ');
+  let fit = PER_EXTRA_PHRASE;
+  let named = false;
+  for (let from = 0; from < query.length;) {
+    const phrase = [...names, street]
+      .map(name => ({ name, ...phraseIn(name, query, from) }))
+      .reduce((a, b) => (b.length + b.fit > a.length + a.fit ? b : a));
+    named ||= phrase.name !== street;
+    fit += (phrase.fit * phrase.length) / query.length - PER_EXTRA_PHRASE;
+    from += phrase.length || 1;
+  }
+  const runTogether = names.some(name => name.join('').startsWith(joined));
+  return Math.max(
+    named ? fit : fit * STREET_ONLY_SHARE,
+    runTogether ? PART_OF_NAME : 0,
+  );
+}
+
+/** The words that carry diacritics, spelt so that `hoà` equals `hòa`. */
+export const markedWords = (text: string): string[] =>
+  (
+    text
+      .toLowerCase()
+      .normalize('NFD')
+      .match(/[\p{L}\p{M}]+/gu) ?? []
+  )
+    .filter(word => /[^a-z]/.test(word))
+    .map(
+      word =>
+        word.replace(/\p{M}/gu, '') +
+        (word.match(/\p{M}/gu) ?? []).sort().join(''),
+    );
+
+export function scoreOf(
+  place: PlaceRow,
+  fit: number,
+  near: LatLon,
+  typedMarks: readonly string[],
+): number {
+  const own = typedMarks.length > 0 ? markedWords(place.name) : [];
+  const shared = typedMarks.filter(word => own.includes(word)).length;
+  return (
+    FIT_POINTS * fit +
+    (DIACRITIC_POINTS * shared) / (typedMarks.length || 1) +
+    POINTS_PER_DOUBLED_REACH * Math.log2(place.reachKm) -
+    Math.log2(1 + distanceM(near, place) / 1000 / place.reachKm)
+  );
+}

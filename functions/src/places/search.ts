@@ -1,0 +1,110 @@
+import { ApiError } from '../../../src/core/api/errors';
+import { MAX_QUERY_LENGTH, type FoundPlace } from '../../../src/core/api/geo';
+import { distanceM, type LatLon } from '../../../src/core/geo/point';
+import {
+  FAR_KNOWN_TOKEN,
+  LANDMARK_TOKEN,
+  wholeNameToken,
+  type PlaceRow,
+} from './layout';
+import type { PlaceIndex } from './placeIndex';
+import { fitOf, markedWords, scoreOf } from './rank';
+import { readingsOf, type Reading } from './readings';
+import { withoutKeystrokes } from './words';
+
+const MAX_RESULTS = 10;
+const NEAREST_CANDIDATES = 30;
+/** A full address with an alley and three areas has about a dozen. */
+const MAX_READINGS = 20;
+/** A reading that fits some place this well is what was meant. */
+const CONVINCING_FIT = 0.8;
+/** Each looser reading starts this far behind the last one that found anything. */
+const LOOSER_READING_POINTS = 1.5;
+/** A place is often mapped twice, as a point and as a building. */
+const SAME_PLACE_M = 150;
+
+interface Hit {
+  place: PlaceRow;
+  score: number;
+}
+
+/** Words hold only letters, digits and slashes, so quoting them keeps FTS5's syntax out of a user's reach. */
+function candidates(index: PlaceIndex, { words, near }: Reading): PlaceRow[] {
+  const allWords = `${words.map(word => `"${word}"`).join(' ')}*`;
+  const wholeName = `"${wholeNameToken(words)}"`;
+  const nearest = index.nearest(allWords, near, NEAREST_CANDIDATES);
+  // Where there are more matches, the near ones must not crowd out an exact name, a landmark or a far city.
+  const others =
+    nearest.length === NEAREST_CANDIDATES
+      ? [
+          wholeName,
+          `"${LANDMARK_TOKEN}" ${allWords}`,
+          `"${FAR_KNOWN_TOKEN}" ${allWords}`,
+        ]
+      : [`${wholeName}*`];
+  return nearest.concat(
+    ...others.map(match => index.nearest(match, near, MAX_RESULTS)),
+  );
+}
+
+function findHits(index: PlaceIndex, text: string, near: LatLon): Hit[] {
+  const typedMarks = markedWords(text);
+  const hits: Hit[] = [];
+  let handicap = 0;
+  let tried = 0;
+  for (const reading of readingsOf(index, text, near)) {
+    const places = candidates(index, reading);
+    let convinced = false;
+    for (const place of places) {
+      const fit = fitOf(place, reading.words);
+      convinced ||= fit >= CONVINCING_FIT;
+      hits.push({
+        place,
+        score: scoreOf(place, fit, reading.near, typedMarks) - handicap,
+      });
+    }
+    if (convinced || ++tried === MAX_READINGS) break;
+    if (places.length > 0) handicap += LOOSER_READING_POINTS;
+  }
+  return hits;
+}
+
+const isSame = (a: PlaceRow, b: PlaceRow): boolean =>
+  a.road !== null || b.road !== null
+    ? a.road === b.road
+    : a.name === b.name &&
+      distanceM(a, b) < SAME_PLACE_M * Math.max(1, Math.sqrt(a.reachKm));
+
+/** The places that a text most likely means, best first. */
+export function findPlaces(
+  index: PlaceIndex,
+  text: string,
+  near: LatLon,
+): FoundPlace[] {
+  if (text.length > MAX_QUERY_LENGTH) {
+    throw new ApiError(
+      'text_too_long',
+      `A search takes at most ${MAX_QUERY_LENGTH} characters.`,
+    );
+  }
+  let hits = findHits(index, text, near);
+  if (hits.length === 0) {
+    hits = findHits(
+      index,
+      text.toLowerCase().replace(/\w{3,}/g, withoutKeystrokes),
+      near,
+    );
+  }
+  const best: PlaceRow[] = [];
+  for (const { place } of hits.sort((a, b) => b.score - a.score)) {
+    if (!best.some(other => isSame(place, other))) best.push(place);
+    if (best.length === MAX_RESULTS) break;
+  }
+  return best.map(({ name, address, kind, lat, lon }) => ({
+    name,
+    address,
+    kind,
+    lat,
+    lon,
+  }));
+}

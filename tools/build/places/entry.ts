@@ -1,0 +1,88 @@
+import {
+  FAR_KNOWN_REACH_KM,
+  FAR_KNOWN_TOKEN,
+  LANDMARK_REACH_KM,
+  LANDMARK_TOKEN,
+  LOCALITY_TOKEN,
+  wholeNameToken,
+} from '../../../functions/src/places/layout';
+import {
+  withoutAreaTitle,
+  withoutStreetTitle,
+  wordsOf,
+} from '../../../functions/src/places/words';
+import { placeSchema } from '../../../src/core/api/common';
+import type { LatLon } from '../../../src/core/geo/point';
+import type { Description } from './describe';
+
+export interface Entry extends Description, LatLon {
+  /** Shared by the stretches of one long road. */
+  road?: number;
+}
+
+const MAX_NAME_LENGTH = placeSchema.shape.name.maxLength!;
+const MAX_ADDRESS_LENGTH = placeSchema.shape.address.maxLength!;
+
+/** What a name starts with that people often leave out. */
+const PLACE_TITLE =
+  /^(truong|toa nha|khach san|nha hang|benh vien|khu du lich|san bay(?: quoc te)?) (?=\S+ \S)/;
+
+function spellingsOf(name: string, kind: Entry['kind']): string[] {
+  const words = wordsOf(name);
+  const full = words.join(' ');
+  if (kind === 'locality') return [full, withoutAreaTitle(words).join(' ')];
+  if (kind !== 'street') return [full, full.replace(PLACE_TITLE, '')];
+  const bare = withoutStreetTitle(words).join(' ');
+  return [full, bare, `duong ${bare.replace(/^so /, '')}`];
+}
+
+/** What a place is found by. */
+export function termsOf({
+  kind,
+  name,
+  aliases,
+  houseNumber,
+  street = '',
+  reachKm,
+}: Entry) {
+  const streetWords = withoutStreetTitle(wordsOf(street));
+  const names = new Set(
+    [...new Set([name, ...aliases])].flatMap(each => spellingsOf(each, kind)),
+  );
+  if (houseNumber)
+    names.add(wordsOf([houseNumber, ...streetWords].join(' ')).join(' '));
+  names.delete('');
+
+  const tokens = new Set(streetWords);
+  for (const each of names) {
+    const words = each.split(' ');
+    for (const word of words) tokens.add(word);
+    tokens.add(wholeNameToken(words));
+  }
+  if (kind === 'locality') tokens.add(LOCALITY_TOKEN);
+  if (reachKm >= LANDMARK_REACH_KM) tokens.add(LANDMARK_TOKEN);
+  if (reachKm >= FAR_KNOWN_REACH_KM) tokens.add(FAR_KNOWN_TOKEN);
+  return {
+    names: [...names].join('|'),
+    street: streetWords.join(' '),
+    tokens: [...tokens].join(' '),
+  };
+}
+
+/** What a place is shown as. */
+export function labelOf(entry: Entry, areasNear: (entry: Entry) => string[]) {
+  const { kind, name, houseNumber, street, areas = [] } = entry;
+  const house = houseNumber ? `${houseNumber} ${street}` : street;
+  const parts = [
+    kind !== 'address' && house,
+    ...(areas.length > 0 ? areas : areasNear(entry)),
+  ];
+  return {
+    name: name.normalize().slice(0, MAX_NAME_LENGTH),
+    address: [...new Set(parts)]
+      .filter(Boolean)
+      .join(', ')
+      .normalize()
+      .slice(0, MAX_ADDRESS_LENGTH),
+  };
+}
