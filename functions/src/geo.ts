@@ -1,1 +1,3 @@
+export * from './places';
 export * from './roads';
+export * from './routing';
