@@ -1,3 +1,4 @@
+import { nanoid } from 'nanoid/non-secure';
 import type { Provider, User } from '../../src/shared/services/remote';
 
 export interface TestLogin extends User {
@@ -26,3 +27,15 @@ export const TEST_LOGINS = {
 /** The Auth emulator takes a provider's claims as plain JSON in place of a signed token. */
 export const idTokenOf = ({ id, name, email }: TestLogin): string =>
   JSON.stringify({ sub: id, name, email, email_verified: true });
+
+/** A login for one test alone, so that tests share no quota, consent or reports. */
+export const newTestLogin = (
+  role: User['role'] = 'driver',
+  provider: Provider = 'google',
+): TestLogin =>
+  login(
+    `${role}-${nanoid(8).toLowerCase()}`,
+    role === 'driver' ? 'Tài xế thử' : TEST_LOGINS.moderator.name,
+    provider,
+    role,
+  );

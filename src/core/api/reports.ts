@@ -47,7 +47,11 @@ function isCoherent(type: ReportType & { value: number | null }): boolean {
   );
 }
 
-const spot = latLonSchema.extend(signFace);
+const spot = latLonSchema.extend({
+  ...signFace,
+  // Nearer the poles, the search for duplicates would span countless grid cells.
+  lat: z.number().min(-75).max(75),
+});
 
 export const sightingSchema = z
   .discriminatedUnion('kind', [

@@ -93,8 +93,8 @@ function hasDropped(history: History, { id, at }: Search): boolean {
 export const mergeHistories = (a: History, b: History): History =>
   tidy({
     searches: [
-      ...a.searches.filter(search => !hasDropped(b, search)),
       ...b.searches.filter(search => !hasDropped(a, search)),
+      ...a.searches.filter(search => !hasDropped(b, search)),
     ],
     removed: [...a.removed, ...b.removed],
     horizon: Math.max(a.horizon, b.horizon),

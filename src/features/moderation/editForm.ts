@@ -5,6 +5,7 @@ import {
   type Sighting,
 } from '../../core/api/reports';
 import type { Hazard } from '../../core/hazards/hazard';
+import { parseMoney } from '../../core/numbers';
 import {
   detailsOfHazard,
   detailsOfSighting,
@@ -18,7 +19,8 @@ import {
   type VehicleCategory,
 } from '../../core/vehicles/vehicles';
 import { formatDecimal } from '../../i18n/format';
-import { parseDecimal, parseMoney } from '../../i18n/parse';
+import { hoursText } from '../map/hazardFacts';
+import { optionalNumber } from '../reports/optionalNumber';
 
 /** A `MapEdit` while it is being typed. */
 export interface EditForm {
@@ -56,7 +58,7 @@ function formOf(
     value: textOf(details.value),
     limits: VEHICLE_CLASSES.map(name => textOf(details.limitsByClass?.[name])),
     fees: TOLL_GROUPS.map((_, i) => textOf(details.feeByGroup?.[i])),
-    hours: details.hours ?? '',
+    hours: hoursText(details.hours ?? ''),
   };
 }
 
@@ -91,15 +93,15 @@ export function formFor(sighting: Sighting, target: Hazard | null): EditForm {
 function typedDetails({ type, bearingDeg, appliesTo, ...texts }: EditForm) {
   const measure = type && measureOf(type);
   const limits = texts.limits
-    .map((text, i) => [VEHICLE_CLASSES[i], parseDecimal(text)])
+    .map((text, i) => [VEHICLE_CLASSES[i], optionalNumber(text)])
     .filter(([, kmh]) => measure === 'valueKmh' && kmh !== null);
-  const fees = texts.fees.map(parseMoney);
+  const fees = texts.fees.map(text => optionalNumber(text, parseMoney));
   const hasFees = type?.kind === 'toll' && fees.some(fee => fee !== null);
   return {
     ...type,
     bearingDeg,
     appliesTo,
-    value: measure && parseDecimal(texts.value),
+    value: measure && optionalNumber(texts.value),
     limitsByClass: limits.length > 0 ? Object.fromEntries(limits) : null,
     feeByGroup: hasFees ? fees : null,
     hours: texts.hours.trim() || null,

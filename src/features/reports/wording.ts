@@ -7,14 +7,13 @@ import {
 import { vehicleOf } from '../../core/vehicles/vehicles';
 import { t } from '../../i18n';
 import { hazardTitle } from '../../i18n/hazardText';
+import { compassText } from '../map/hazardFacts';
 
 /** A type, with the figure on its sign where one is known. */
 export type Subject<Type = ReportType> = Type & { value?: number | null };
 
 /** Reports look the same to everybody, whatever they drive. */
 export const ANY_VEHICLE = vehicleOf('car_under9');
-
-const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
 export function exampleOf({
   kind,
@@ -31,10 +30,7 @@ export const subjectTitle = (subject: Subject): string =>
     ? t(`reports.change.${subject.subtype}`)
     : hazardTitle(exampleOf(subject), ANY_VEHICLE);
 
-export const compassName = (bearingDeg: number): string =>
-  t(`reports.compass.${COMPASS[Math.round(bearingDeg / 45) % 8]!}`);
-
 export const directionText = (bearingDeg: number | null): string =>
   bearingDeg === null
     ? t('reports.direction.every')
-    : t('reports.direction.towards', { name: compassName(bearingDeg) });
+    : t('reports.direction.towards', { name: compassText(bearingDeg) });

@@ -1,27 +1,16 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import {
-  boundsAround,
-  type Bounds,
-  type LatLon,
-} from '../../../core/geo/point';
+import { boundsOf, travel, type LatLon } from '../../../core/geo/point';
 import { colors, radius } from '../../../shared/constants/theme';
 import type { MapHandle, MapMarker } from '../../../shared/services/mapView';
 import { AppMap } from '../../map/components/AppMap';
 
 /** Shows the streets round a lone marker. */
-const SURROUNDINGS_M = 80;
+const SURROUNDINGS_M = 120;
 const SHARE_OF_SCREEN = 0.3;
 
-function boundsOf(points: readonly LatLon[]): Bounds {
-  const all = points.map(point => boundsAround(point, SURROUNDINGS_M));
-  return {
-    south: Math.min(...all.map(bounds => bounds.south)),
-    west: Math.min(...all.map(bounds => bounds.west)),
-    north: Math.max(...all.map(bounds => bounds.north)),
-    east: Math.max(...all.map(bounds => bounds.east)),
-  };
-}
+const surroundings = (point: LatLon) =>
+  [45, 225].map(bearing => travel(point, SURROUNDINGS_M, bearing));
 
 /** Half a marker, so that none is cut by the edge. */
 const PADDING = { top: 20, right: 20, bottom: 20, left: 20 };
@@ -35,7 +24,10 @@ interface Props {
 export function MiniMap({ markers, onMarkerPress }: Props) {
   const map = useRef<MapHandle>(null);
   const height = useWindowDimensions().height * SHARE_OF_SCREEN;
-  useEffect(() => map.current?.fit(boundsOf(markers)), [markers]);
+  useEffect(
+    () => map.current?.fit(boundsOf(markers.flatMap(surroundings))),
+    [markers],
+  );
   return (
     <View style={[styles.frame, { height }]}>
       <AppMap

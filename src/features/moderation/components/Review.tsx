@@ -6,6 +6,7 @@ import { Banner } from '../../../shared/components/Banner';
 import { Button } from '../../../shared/components/Button';
 import { DiscardGuard } from '../../../shared/components/DiscardGuard';
 import { Page } from '../../../shared/components/Page';
+import { space } from '../../../shared/constants/theme';
 import { useAction } from '../../../shared/hooks/useAction';
 import { decideReport } from '../../../store/reports/moderation';
 import { readForm } from '../editForm';

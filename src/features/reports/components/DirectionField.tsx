@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Choices } from '../../../shared/components/Choices';
-import { compassName } from '../wording';
+import { compassText } from '../../map/hazardFacts';
 
 const EVERY = -1;
 
@@ -23,7 +23,7 @@ export function DirectionField({ headingDeg = null, value, onChange }: Props) {
     headingDeg === null
       ? compassThrough(value ?? 0).map(deg => ({
           value: deg,
-          label: compassName(deg),
+          label: compassText(deg),
         }))
       : [
           { value: headingDeg, label: t('reports.direction.mine') },

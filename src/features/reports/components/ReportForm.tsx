@@ -6,7 +6,6 @@ import {
   REPORT_TYPES,
   type ReportType,
 } from '../../../core/reports/types';
-import { parseDecimal } from '../../../i18n/parse';
 import { Banner } from '../../../shared/components/Banner';
 import { Button } from '../../../shared/components/Button';
 import { DiscardGuard } from '../../../shared/components/DiscardGuard';
@@ -15,6 +14,7 @@ import { Page } from '../../../shared/components/Page';
 import { useAction } from '../../../shared/hooks/useAction';
 import type { Draft } from '../../../store/reports/outbox';
 import type { Spot } from '../hooks/useReportSpot';
+import { optionalNumber } from '../optionalNumber';
 import { DirectionField } from './DirectionField';
 import { MeasureField } from './MeasureField';
 import { PhotoField } from './PhotoField';
@@ -36,7 +36,7 @@ export function ReportForm({ spot, onSend }: Props) {
   const { busy, error, run } = useAction();
 
   const measure = type && measureOf(type);
-  const value = measure && parseDecimal(figure);
+  const value = measure && optionalNumber(figure);
   const sighting = sightingSchema.safeParse({
     ...spot,
     ...type,

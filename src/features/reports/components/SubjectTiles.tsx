@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import type { ReportType } from '../../../core/reports/types';
 import { Tappable } from '../../../shared/components/Tappable';
 import { Text } from '../../../shared/components/Text';
 import { colors, radius, space } from '../../../shared/constants/theme';
-import { subjectTitle, type Subject } from '../wording';
+import { subjectTitle } from '../wording';
 import { SubjectSign } from './SubjectSign';
 
 interface Props<Choice> {
@@ -10,7 +11,7 @@ interface Props<Choice> {
   onPick(subject: Choice): void;
 }
 
-export function SubjectTiles<Choice extends Subject>({
+export function SubjectTiles<Choice extends ReportType>({
   subjects,
   onPick,
 }: Props<Choice>) {

@@ -56,7 +56,7 @@ export function TypeField<Type extends ReportType>({
   }
   return (
     <>
-      <Choices
+      <Choices<Group>
         label={t('reports.form.type')}
         options={GROUPS.filter(name => typesIn(name).length > 0).map(name => ({
           value: name,
