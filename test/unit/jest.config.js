@@ -1,7 +1,13 @@
 const { base } = require('../jest.base');
 
 module.exports = {
-  ...base,
-  roots: ['<rootDir>/test/unit'],
-  setupFiles: ['<rootDir>/test/unit/seed.js'],
+  projects: [
+    {
+      ...base,
+      roots: ['<rootDir>/test/unit'],
+      testMatch: ['**/*.test.ts'],
+      setupFiles: ['<rootDir>/test/unit/seed.js'],
+    },
+    require('./ui/jest.config'),
+  ],
 };
