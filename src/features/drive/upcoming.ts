@@ -48,9 +48,18 @@ function withLowerLimit({
   });
   return [
     ...ahead.filter(item => !isItsSign(item)),
-    { hazard, distanceM, alerted: speedKmh > kmh, sideRoad: false },
+    { hazard, distanceM, alerted: Math.round(speedKmh) > kmh, sideRoad: false },
   ];
 }
+
+/** A city street has a monitoring camera at every corner: the nearest stands for them all. */
+const isNews = (
+  { hazard }: HazardAhead,
+  index: number,
+  all: readonly HazardAhead[],
+) =>
+  hazard.subtype !== 'monitoring' ||
+  index === all.findIndex(item => item.hazard.subtype === 'monitoring');
 
 function shown(item: HazardAhead): Upcoming {
   const { hazard, distanceM, sideRoad } = item;
@@ -70,9 +79,9 @@ export function upcoming(state: DriveState): {
   alert: Upcoming | null;
   following: Upcoming[];
 } {
-  const ranked = [...withLowerLimit(state)].sort(
-    (a, b) => rankOf(b) - rankOf(a) || a.distanceM - b.distanceM,
-  );
+  const ranked = withLowerLimit(state)
+    .filter(isNews)
+    .sort((a, b) => rankOf(b) - rankOf(a) || a.distanceM - b.distanceM);
   const alert = ranked[0]?.alerted ? ranked.shift() : undefined;
   return {
     alert: alert ? shown(alert) : null,

@@ -9,7 +9,7 @@ interface Props<Value> {
   options: readonly { value: Value; label: string; icon?: IconName }[];
   value: Value | null;
   hint?: string;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** One choice among a few, as a labelled row of chips that wraps. */

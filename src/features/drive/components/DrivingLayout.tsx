@@ -21,7 +21,7 @@ const GAP = space.sm;
 interface Props {
   /** What the camera shows: the country, the streets around the driver, or the road ahead. */
   scene: 'country' | 'around' | 'ahead';
-  map(padding: MapViewProps['padding']): ReactNode;
+  renderMap(padding: MapViewProps['padding']): ReactNode;
   header: ReactNode;
   buttons: ReactNode;
   footer: ReactNode;
@@ -32,7 +32,7 @@ interface Props {
 /** Arranges the panels around the map, and tells the map which part of it they leave clear. */
 export function DrivingLayout({
   scene,
-  map,
+  renderMap,
   header,
   buttons,
   footer,
@@ -66,7 +66,7 @@ export function DrivingLayout({
 
   return (
     <View style={styles.screen}>
-      {map(padding)}
+      {renderMap(padding)}
       <MaxTextScale value={MAX_TEXT_SCALE}>
         <View
           style={[

@@ -72,7 +72,7 @@ export function DrivingView({
       scene={scene}
       header={header}
       footer={footer}
-      map={padding => (
+      renderMap={padding => (
         <>
           <AppMap
             ref={map}

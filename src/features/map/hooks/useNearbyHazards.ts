@@ -16,52 +16,47 @@ async function readAround({ centre, level }: View): Promise<Hazard[]> {
   return (await Promise.all(cells.map(cell => readHazardCell(cell)))).flat();
 }
 
-/** The hazards around the view. `lookAt` is cheap enough to call on every frame. */
+/**
+ * The hazards around the view. `lookAt` is cheap enough to call on every frame,
+ * and causes a render only when a hazard comes into range or leaves it.
+ */
 export function useNearbyHazards(first: MapCamera, enabled: boolean) {
   const vehicle = useVehicle();
   const [hazards, setHazards] = useState<readonly Hazard[]>([]);
-  const [view, setView] = useState<View>({
-    centre: first.centre,
-    level: levelOf(first.zoom),
-  });
-  const marked = useRef({ view, reachM: radiusAt(view.level) });
+  const marked = useRef({
+    view: { centre: first.centre, level: levelOf(first.zoom) },
+    reachM: 0,
+    hazards,
+    loads: 0,
+  }).current;
+
+  const load = useCallback(() => {
+    const turn = ++marked.loads;
+    marked.reachM = radiusAt(marked.view.level);
+    readAround(marked.view).then(candidates => {
+      if (turn !== marked.loads) return;
+      const found = hazardsInView(candidates, marked.view, vehicle);
+      if (!dequal(found.hazards, marked.hazards)) setHazards(found.hazards);
+      Object.assign(marked, found);
+    }, console.warn);
+  }, [marked, vehicle]);
 
   useEffect(() => {
     if (!enabled) return;
-    let latest = 0;
-    const load = async () => {
-      const turn = ++latest;
-      const found = hazardsInView(await readAround(view), view, vehicle);
-      if (turn !== latest) return;
-      marked.current.reachM = found.reachM;
-      setHazards(shown =>
-        dequal(shown, found.hazards) ? shown : found.hazards,
-      );
-    };
-    const reload = () => void load().catch(console.warn);
-    reload();
-    const stop = onCellsChanged(change => change.hazards && reload());
-    return () => {
-      latest++;
-      stop();
-    };
-  }, [enabled, view, vehicle]);
+    load();
+    return onCellsChanged(change => change.hazards && load());
+  }, [enabled, load]);
 
   const lookAt = useCallback(
-    ({ centre, zoom }: Partial<MapCamera>) => {
-      const { view: before, reachM } = marked.current;
-      const next = {
-        centre: centre ?? before.centre,
-        level: zoom === undefined ? before.level : levelOf(zoom),
-      };
-      const moved =
-        next.level !== before.level ||
-        distanceM(before.centre, next.centre) > reachM * SLACK;
-      if (!enabled || !moved) return;
-      marked.current = { view: next, reachM: radiusAt(next.level) };
-      setView(next);
+    ({ centre = marked.view.centre, zoom }: Partial<MapCamera>) => {
+      const level = zoom === undefined ? marked.view.level : levelOf(zoom);
+      const strayed =
+        distanceM(marked.view.centre, centre) > marked.reachM * SLACK;
+      if (!enabled || (level === marked.view.level && !strayed)) return;
+      marked.view = { centre, level };
+      load();
     },
-    [enabled],
+    [enabled, load, marked],
   );
 
   return { hazards, lookAt };
