@@ -1,3 +1,4 @@
+import compression from 'compression';
 import {
   HttpsError,
   onCall,
@@ -41,6 +42,9 @@ const STATUS: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   not_found: 'not-found',
 };
 
+/** Google does not compress a function's reply, and a phone inflates it off the app's thread. */
+const compress = compression();
+
 function validate<N extends CallableName>(name: N, data: unknown) {
   const result = requests[name].safeParse(data);
   if (result.success) return result.data as ValidRequest<N>;
@@ -81,9 +85,11 @@ export function callable<N extends CallableName>(
   const limitRate = createRateLimit();
 
   return onCall({ region: FUNCTIONS_REGION, ...caps }, async request => {
+    const { rawRequest } = request;
+    if (rawRequest.res) compress(rawRequest, rawRequest.res, () => {});
     try {
       await limitRate(request);
-      if (request.rawRequest.rawBody.length > maxRequestBytes) {
+      if (rawRequest.rawBody.length > maxRequestBytes) {
         throw new ApiError(
           'invalid_input',
           `The request is over ${maxRequestBytes} bytes.`,

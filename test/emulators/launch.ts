@@ -74,6 +74,7 @@ async function writeProject(dir: string, addresses: object): Promise<void> {
 async function warm(url: string): Promise<void> {
   const response = await post(url, null);
   await response.text();
+  if (response.status !== 400) throw new Error(`${url} did not load`);
 }
 
 /** Starts Auth, Firestore and Functions, on free ports unless told which. */

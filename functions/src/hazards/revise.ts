@@ -27,10 +27,10 @@ import {
   type ReadPage,
 } from './pages';
 
-/** A page is one reply, and this much arrives within the app's 10 s at 200 kbit/s. */
-const PAGE_BYTES = 240_000;
+/** A page is one reply. Gzipped, it arrives within the app's 10 s at 200 kbit/s. */
+const PAGE_BYTES = 300_000;
 /** A page may grow to this before it splits, so that small changes leave no slivers. */
-const GROWN_PAGE_BYTES = 320_000;
+const GROWN_PAGE_BYTES = 400_000;
 /** The log is kept while it is cheaper to download than the country, or smaller than this. */
 const MIN_LOG_BYTES = 1_000_000;
 

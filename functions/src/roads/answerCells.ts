@@ -2,8 +2,8 @@ import type { ResponseOf, ValidRequest } from '../../../src/core/api/contract';
 import type { RoadCellReply } from '../../../src/core/api/roadData';
 import type { RoadCells } from '../dataset';
 
-/** Arrives within the app's 10 s at 200 kbit/s. */
-const REPLY_BYTES = 240_000;
+/** Gzipped, this arrives within the app's 10 s at 200 kbit/s. */
+const REPLY_BYTES = 400_000;
 
 export function answerCells(
   source: Pick<RoadCells, 'get'>,

@@ -1,7 +1,6 @@
-const { require: load } = require('tsx/cjs/api');
+import { startSampleServer } from '../../emulators/sample';
 
-module.exports = async () => {
-  const { startSampleServer } = load('../../emulators/sample.ts', __filename);
+export default async function start() {
   const server = await startSampleServer();
   globalThis.sampleServer = server;
   Object.assign(process.env, server.env, {
@@ -9,4 +8,4 @@ module.exports = async () => {
     FUNCTIONS_LOG: server.logFile,
     ROAD_DATA_DIR: server.dataDir,
   });
-};
+}
