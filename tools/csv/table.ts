@@ -17,6 +17,7 @@ export interface Table<Column extends string> {
   rows: Row<Column>[];
   /** Headings that name none of the columns asked for. */
   otherHeadings: string[];
+  absent: Column[];
 }
 
 interface Line {
@@ -91,6 +92,7 @@ export function readTable<Column extends string>(
     otherHeadings: header.values.filter(
       (heading, i) => heading && !places.some(({ place }) => place === i),
     ),
+    absent: places.filter(({ place }) => place < 0).map(({ column }) => column),
     rows: lines
       .filter(row => row.line > header.line)
       .filter(({ values }) => values.join() !== header.values.join())

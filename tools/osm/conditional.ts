@@ -1,4 +1,4 @@
-import { normaliseHours } from '../../src/core/hazards/hours';
+import { normaliseHours, otherHours } from '../../src/core/hazards/hours';
 import type { VehicleCategory } from '../../src/core/vehicles/vehicles';
 import { trucksByPayload } from './modes';
 import { parseWeightT } from './values';
@@ -66,20 +66,6 @@ export function parseConditional(text: string): Clause[] | null {
  * put as the same hours every day.
  */
 export function hoursOutside(lifts: readonly Clause[]): string | null {
-  if (lifts.some(({ hours }) => !hours || /[a-z]/.test(hours))) return null;
-  const times = lifts
-    .flatMap(({ hours }) => hours!.split(/;? /))
-    .sort()
-    .flatMap(span => span.split('-'));
-  const gaps: string[] = [];
-  for (let end = 1; end < times.length; end += 2) {
-    const next = times[end + 1];
-    if (next && (next < times[end]! || times[end]! < times[end - 1]!)) {
-      return null;
-    }
-    const from = times[end]!.replace('24:', '00:');
-    const to = next ?? times[0];
-    if (from !== to) gaps.push(`${from}-${to}`);
-  }
-  return normaliseHours(gaps.join(' '));
+  const lifted = lifts.map(({ hours }) => hours);
+  return lifted.includes(null) ? null : otherHours(lifted.join(';'));
 }

@@ -4,6 +4,9 @@ import { startProgress } from '../cli/progress';
 import type { OsmElement } from './elements';
 import { parseXml } from './xml';
 
+/** Set by the PBF format. */
+const LONGEST_HEADER_BYTES = 64 * 1024;
+
 async function* readChunks(
   file: string,
   label: string,
@@ -26,7 +29,11 @@ async function* parsePbf(
 ): AsyncGenerator<OsmElement[]> {
   const parser = new OSMTransform();
   const withoutHeader = (block: OsmElement[]) => (block[0]?.type ? block : []);
+  let headerBytes: number | undefined;
   for await (const chunk of chunks) {
+    // The parser would take any four bytes as a length, and buffer gigabytes to reach it.
+    headerBytes ??= chunk.readUInt32BE();
+    if (headerBytes > LONGEST_HEADER_BYTES) throw new Error('it has no header');
     parser.write(chunk);
     for (let block; (block = parser.read());) yield withoutHeader(block);
   }

@@ -143,5 +143,5 @@ export function placeName(text: string): string {
   if (text.length > LONGEST_NAME) {
     throw new BadCell(`is longer than ${LONGEST_NAME} characters`);
   }
-  return text.replace(/\s+/g, ' ');
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }

@@ -7,6 +7,7 @@ import {
   type HazardKind,
   type HazardSubtype,
 } from '../../src/core/hazards/hazard';
+import { SIZE_FIELDS } from '../../src/core/hazards/signs';
 import * as cell from './cells';
 import { stableId } from './stableId';
 
@@ -38,12 +39,6 @@ const SUBTYPES: Record<HazardKind, readonly HazardSubtype[]> = {
   toll: [],
 };
 
-export const SIZE_FIELDS = {
-  max_height: 'restrictHeightM',
-  max_width: 'restrictWidthM',
-  max_weight: 'restrictWeightT',
-} as const;
-
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 const LONGEST_CELL = 500;
 const QUOTED_LENGTH = 60;
@@ -61,7 +56,7 @@ function positionProblem(lat: number, lon: number): string | null {
     : null;
 }
 
-/** A value in a column that its kind of hazard ignores has most likely slipped a column. */
+/** A size or a fee that would be ignored is refused: it has slipped a column, or means more than the row says. */
 function meaningProblems(hazard: Hazard): string[] {
   const { kind, subtype } = hazard;
   const problems: string[] = [];
@@ -79,8 +74,8 @@ function meaningProblems(hazard: Hazard): string[] {
   for (const [sign, field] of Object.entries(SIZE_FIELDS)) {
     if (subtype === sign && hazard[field] === null) {
       problems.push(`a ${sign} sign needs ${field}`);
-    } else if (kind !== 'sign' && hazard[field] !== null) {
-      problems.push(`only a sign can have ${field}`);
+    } else if (subtype !== sign && hazard[field] !== null) {
+      problems.push(`only a ${sign} sign can have ${field}`);
     }
   }
   if (kind !== 'toll' && (hazard.feeByClass || hazard.feeByGroup)) {

@@ -18,7 +18,18 @@ function openSheet(file: string) {
     throw new Error(`it is over ${LARGEST_SHEET_MB} MB; split it`);
   }
   const text = readFileSync(file, 'utf8');
-  return readTable(text, REQUIRED_COLUMNS, OPTIONAL_COLUMNS);
+  const sheet = readTable(text, REQUIRED_COLUMNS, OPTIONAL_COLUMNS);
+  // Skipping a column headed `bearing` or `hour` would make its signs bind everyone, always.
+  const stem = (heading: string) => heading.slice(0, 4).toLowerCase();
+  for (const heading of sheet.otherHeadings) {
+    const meant = sheet.absent.filter(column => stem(column) === stem(heading));
+    if (meant.length > 0) {
+      throw new Error(
+        `the heading "${heading}" resembles ${meant.join(' or ')}; correct it, or give the column a different name`,
+      );
+    }
+  }
+  return sheet;
 }
 
 /** Reads survey sheets. If any row is bad, throws one error that names every bad row and its cause. */

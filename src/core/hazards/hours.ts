@@ -91,6 +91,31 @@ const formatRule = ({ days, spans }: Rule): string =>
 export const normaliseHours = (text: string): string | null =>
   parseHours(text)?.map(formatRule).join('; ') ?? null;
 
+/** The rest of the day. Null for hours that name weekdays or leave no time over. */
+export function otherHours(hours: string): string | null {
+  const rules = parseHours(hours);
+  if (!rules || rules.some(({ days }) => days.length > 0)) return null;
+  const taken = rules
+    .flatMap(({ spans }) => spans)
+    .flatMap(([start, end]): Span[] =>
+      start < end
+        ? [[start, end]]
+        : [
+            [0, end],
+            [start, DAY_MINUTES],
+          ],
+    )
+    .sort(([a], [b]) => a - b);
+  const spans: Span[] = [];
+  let free = 0;
+  for (const [start, end] of taken) {
+    if (start > free) spans.push([free, start]);
+    free = Math.max(free, end);
+  }
+  if (free < DAY_MINUTES) spans.push([free, DAY_MINUTES]);
+  return formatRule({ days: [], spans }) || null;
+}
+
 const parsed = new Map<string, Rule[] | null>();
 
 /** Whether a sign with these hours binds at this moment. Hours that cannot be read always do. */

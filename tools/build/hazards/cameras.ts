@@ -1,5 +1,6 @@
-import { bearingDeg, turnDeg } from '../../../src/core/geo/point';
+import { bearingDeg } from '../../../src/core/geo/point';
 import type { CameraSubtype, Hazard } from '../../../src/core/hazards/hazard';
+import { angleBetween } from '../../../src/core/roads/line';
 import type { OsmElement, OsmRelation, Tags } from '../../osm/elements';
 import { TagReader } from '../../osm/tagReader';
 import { oneOf, parseSpeedKmh } from '../../osm/values';
@@ -37,9 +38,7 @@ function placeOfDevice(
   // The road may bend on the way, so its own direction at the device is the better figure.
   const [alongRoad = straight] = passesThrough(network, device)
     .map(pass => pass.bearingDeg)
-    .sort(
-      (a, b) => Math.abs(turnDeg(straight, a)) - Math.abs(turnDeg(straight, b)),
-    );
+    .sort((a, b) => angleBetween(straight, a) - angleBetween(straight, b));
   return { ...at, bearingDeg: alongRoad };
 }
 

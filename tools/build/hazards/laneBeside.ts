@@ -1,11 +1,6 @@
 import Flatbush from 'flatbush';
-import {
-  bearingDeg,
-  boundsAround,
-  distanceM,
-  rulerAt,
-  turnDeg,
-} from '../../../src/core/geo/point';
+import { boundsAround } from '../../../src/core/geo/point';
+import { angleBetween, Line } from '../../../src/core/roads/line';
 import type { VehicleCategory } from '../../../src/core/vehicles/vehicles';
 import type { Passage } from '../../osm/roadTags';
 import type { Arm, Pose } from '../roads/arm';
@@ -21,17 +16,12 @@ const COMPARED_AT_M = [10, 60];
 export type ServedBeside = (arm: Arm) => VehicleCategory[];
 
 function passageBeside(network: Network, way: Way, pose: Pose): Passage | null {
-  const points = network.pointsBetween(way.first, way.last);
-  const { point, index, t } = rulerAt(pose.lat).pointOnLine(
-    points.map(({ lat, lon }) => [lon, lat]),
-    [pose.lon, pose.lat],
-  );
-  // A way that is nearest at one of its ends lies ahead or behind.
-  const abreast = index + t > 0 && index + t < points.length - 1;
-  const gapM = distanceM(pose, { lon: point[0], lat: point[1] });
-  if (!abreast || gapM > STREET_WIDTH_M) return null;
-  const bearing = bearingDeg(points[index]!, points[index + 1]!);
-  const angle = Math.abs(turnDeg(pose.bearingDeg, bearing));
+  const line = Line.through(network.pointsBetween(way.first, way.last));
+  const foot = line.nearest(pose, null);
+  if (!foot || foot.offsetM > STREET_WIDTH_M) return null;
+  const aheadOrBehind = foot.alongM < 1 || foot.alongM > line.lengthM - 1;
+  if (aheadOrBehind) return null;
+  const angle = angleBetween(pose.bearingDeg, foot.bearingDeg);
   if (angle <= PARALLEL_DEG) return way.rules.forward;
   return angle >= 180 - PARALLEL_DEG ? way.rules.backward : null;
 }

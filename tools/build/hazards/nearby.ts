@@ -6,10 +6,8 @@ import {
   turnDeg,
   type LatLon,
 } from '../../../src/core/geo/point';
+import { angleBetween, SAME_WAY_DEG } from '../../../src/core/roads/line';
 import type { Place } from './osmHazard';
-
-/** The alert rule's own tolerance for a hazard's bearing. */
-const SAME_WAY_DEG = 45;
 
 /** Indexes points, and gives a function that finds those within a distance, nearest first. */
 export function indexPoints<T extends LatLon>(
@@ -34,7 +32,7 @@ export function indexPoints<T extends LatLon>(
 export const faceSameWay = (a: Place, b: Place): boolean =>
   a.bearingDeg === null ||
   b.bearingDeg === null ||
-  Math.abs(turnDeg(a.bearingDeg, b.bearingDeg)) <= SAME_WAY_DEG;
+  angleBetween(a.bearingDeg, b.bearingDeg) <= SAME_WAY_DEG;
 
 /** How far a point lies to the right of the line of traffic through a place. */
 export function sidewaysM(place: Place, point: LatLon): number {

@@ -1,11 +1,11 @@
 import type { LatLon } from '../../../src/core/geo/point';
 import { makeHazard, type Hazard } from '../../../src/core/hazards/hazard';
+import { SIZE_FIELDS } from '../../../src/core/hazards/signs';
 import {
   VEHICLE_CATEGORIES,
   type VehicleCategory,
 } from '../../../src/core/vehicles/vehicles';
 import type { SizeLimit } from '../../osm/restrictions';
-import { SIZE_FIELDS } from '../../survey/row';
 import { stableId } from '../../survey/stableId';
 
 export type Meaning = Pick<Hazard, 'kind'> & Partial<Hazard>;

@@ -1,5 +1,10 @@
 import { turnDeg } from '../../../src/core/geo/point';
 import type { Hazard } from '../../../src/core/hazards/hazard';
+import {
+  banOnTurning,
+  TURN_BANS,
+  type TurnBan,
+} from '../../../src/core/hazards/signs';
 import { indexInSorted } from '../../osm/column';
 import type { OsmRelation } from '../../osm/elements';
 import { TagReader } from '../../osm/tagReader';
@@ -12,16 +17,6 @@ import { banSign, osmHazard } from './osmHazard';
 const SIGN_BEFORE_JUNCTION_M = 15;
 /** An exit's direction is taken this far out, past the curve of the kerb. */
 const EXIT_SEEN_AT_M = 30;
-const STRAIGHT_WITHIN_DEG = 35;
-const U_TURN_FROM_DEG = 150;
-
-const TURN_BANS = [
-  'no_left_turn',
-  'no_right_turn',
-  'no_u_turn',
-  'no_straight_on',
-] as const;
-type TurnBan = (typeof TURN_BANS)[number];
 
 /** Where a restricted manoeuvre starts. */
 interface Junction {
@@ -38,13 +33,12 @@ const membersOf = (relation: OsmRelation, role: string, type: string) =>
     .map(member => member.ref);
 
 function banOnTaking(approach: Arm, exit: Arm): TurnBan {
-  const turn = turnDeg(
-    turnedRound(approach.poseAt(SIGN_BEFORE_JUNCTION_M)).bearingDeg,
-    exit.poseAt(EXIT_SEEN_AT_M).bearingDeg,
+  return banOnTurning(
+    turnDeg(
+      turnedRound(approach.poseAt(SIGN_BEFORE_JUNCTION_M)).bearingDeg,
+      exit.poseAt(EXIT_SEEN_AT_M).bearingDeg,
+    ),
   );
-  if (Math.abs(turn) <= STRAIGHT_WITHIN_DEG) return 'no_straight_on';
-  if (Math.abs(turn) >= U_TURN_FROM_DEG) return 'no_u_turn';
-  return turn < 0 ? 'no_left_turn' : 'no_right_turn';
 }
 
 function bansOf(

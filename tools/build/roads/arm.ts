@@ -1,9 +1,5 @@
-import {
-  bearingDeg,
-  distanceM,
-  travel,
-  type LatLon,
-} from '../../../src/core/geo/point';
+import type { LatLon } from '../../../src/core/geo/point';
+import { Line } from '../../../src/core/roads/line';
 import type { Direction } from '../../osm/access';
 import type { Passage } from '../../osm/roadTags';
 import type { Network, Way } from './network';
@@ -74,12 +70,10 @@ export class Arm {
 
   /** Facing away from the node, this far out but never past the middle, where the next junction is nearer. */
   poseAt(metres: number): Pose {
-    const points = this.network.pointsBetween(this.vertex, this.end);
-    const lengths = points.slice(1).map((p, i) => distanceM(points[i]!, p));
-    let left = Math.min(metres, lengths.reduce((a, b) => a + b) / 2);
-    let i = 0;
-    while (i < lengths.length - 1 && left >= lengths[i]!) left -= lengths[i++]!;
-    const bearing = bearingDeg(points[i]!, points[i + 1]!);
-    return { ...travel(points[i]!, left, bearing), bearingDeg: bearing };
+    const line = Line.through(
+      this.network.pointsBetween(this.vertex, this.end),
+    );
+    const atM = Math.min(metres, line.lengthM / 2);
+    return { ...line.pointAt(atM), bearingDeg: line.bearingAt(atM) };
   }
 }

@@ -57,14 +57,12 @@ function lineOf(network: Network, [from, to]: Stretch): number[] {
   const ruler = rulerAt(network.pointAt(from).lat);
   const metresEast = ruler.distance([0, 0], [1, 0]);
   const metresNorth = ruler.distance([0, 0], [0, 1]);
-  const points = network
-    .pointsBetween(from, to)
-    .map(({ lat, lon }) => ({
-      x: lon * metresEast,
-      y: lat * metresNorth,
-      lat,
-      lon,
-    }));
+  const points = network.pointsBetween(from, to).map(({ lat, lon }) => ({
+    x: lon * metresEast,
+    y: lat * metresNorth,
+    lat,
+    lon,
+  }));
   const coords: number[] = [];
   for (const point of simplify(points, SIMPLIFY_M, true) as typeof points) {
     coords.push(point.lat, point.lon);
