@@ -109,7 +109,7 @@ service cloud.firestore {
         ]
         && isUnsetOrWithin(settings.get('heightM', null), 0.5, 6)
         && isUnsetOrWithin(settings.get('widthM', null), 0.3, 5)
-        && isUnsetOrWithin(settings.get('weightT', null), 0.05, 200)
+        && isUnsetOrWithin(settings.get('weightT', null), 0.05, 100)
         && settings.get('tollGroup', null) in [null, 1, 2, 3, 4, 5]
         && (!('volumes' in settings) || isVolumes(settings.volumes))
         && (!('enabled' in settings) || isSwitches(settings.enabled))

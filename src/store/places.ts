@@ -1,5 +1,5 @@
 import { nanoid } from 'nanoid/non-secure';
-import type { Place } from '../core/api/common';
+import { placeSchema, type Place } from '../core/api/common';
 import {
   EMPTY_HISTORY,
   MAX_QUERY_LENGTH,
@@ -39,8 +39,8 @@ export const useHistory = (): readonly Search[] =>
 const storable = ({ lat, lon, name, address }: Place): Place => ({
   lat,
   lon,
-  name: name.slice(0, 200),
-  address: address.slice(0, 300),
+  name: name.slice(0, placeSchema.shape.name.maxLength!),
+  address: address.slice(0, placeSchema.shape.address.maxLength!),
 });
 
 function setPlace(label: PlaceLabel, place: Place | null): void {

@@ -34,7 +34,10 @@ export async function revokeAppleToken(
 ): Promise<void> {
   const client = {
     client_id: clientId,
-    client_secret: await clientSecret(keyJson, clientId),
+    client_secret: await clientSecret(keyJson, clientId).catch(() => {
+      // A parser's own message could quote the key into the log.
+      throw new Error('The key is missing or malformed');
+    }),
   };
 
   async function post(path: string, fields: Record<string, string>) {

@@ -22,7 +22,7 @@ export const deleteAccount = callable(
       // The data goes even when Apple cannot be reached.
       await revokeAppleToken(apple, process.env.APPLE_SIGN_IN_KEY ?? '').catch(
         (error: Error) =>
-          logger.warn('Apple token not revoked', { type: error.name }),
+          logger.warn('Apple token not revoked', { reason: error.message }),
       );
     }
     await eraseAccount(userId);

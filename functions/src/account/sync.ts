@@ -8,8 +8,7 @@ import {
   profileSchema,
   type Profile,
 } from '../../../src/core/sync/profile';
-import { db } from '../firestore';
-import { PROFILE_PARTS, readLiveUser, syncedRef, userRef } from './userDoc';
+import { PROFILE_PARTS, syncedRef, userRef, userTransaction } from './userDoc';
 
 /** The rules let an owner write these too, and cannot check every entry. */
 async function readProfile(tx: Transaction, userId: string): Promise<Profile> {
@@ -26,8 +25,7 @@ async function readProfile(tx: Transaction, userId: string): Promise<Profile> {
 }
 
 export const sync = (userId: string, request: ValidRequest<'syncProfile'>) =>
-  db().runTransaction<ResponseOf<'syncProfile'>>(async tx => {
-    const user = await readLiveUser(tx, userId);
+  userTransaction<ResponseOf<'syncProfile'>>(userId, async (tx, user) => {
     const now = Date.now();
 
     if (!user.consent) {

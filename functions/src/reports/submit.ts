@@ -13,8 +13,7 @@ import {
   mergeKeysAround,
 } from '../../../src/core/reports/duplicates';
 import { DAY_MS, vietnamTime } from '../../../src/core/time';
-import { readLiveUser, userRef } from '../account/userDoc';
-import { db } from '../firestore';
+import { userRef, userTransaction } from '../account/userDoc';
 import { cases, photos, reportOf, reports, type ReportDoc } from './documents';
 
 const REPORT_NAMESPACE = '0b6f1c52-7d0e-4a39-9c41-52f0e3a8d7b6';
@@ -48,8 +47,7 @@ export function submit(
   const id = uuidFrom(`${userId}/${clientId}`, REPORT_NAMESPACE);
   const { date } = vietnamTime(nowMs);
 
-  return db().runTransaction(async tx => {
-    const user = await readLiveUser(tx, userId);
+  return userTransaction(userId, async (tx, user) => {
     const sent = (await tx.get(reports().doc(id))).data();
     if (sent) return reportOf(sent);
 

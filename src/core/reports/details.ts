@@ -1,7 +1,7 @@
 import type { HazardDetails, MapEdit, Sighting } from '../api/reports';
 import type { Hazard } from '../hazards/hazard';
 import { isSameThing } from './duplicates';
-import { measureOf } from './types';
+import { measureOf, sameType } from './types';
 
 /** What publishing a sighting as it stands would write. A change says too little for that. */
 export function detailsOfSighting(sighting: Sighting): HazardDetails | null {
@@ -70,22 +70,26 @@ export const isComplete = (details: HazardDetails): boolean =>
   (details.kind === 'speed_limit' &&
     Object.keys(details.limitsByClass ?? {}).length > 0);
 
-/** Figures that do not belong to the new type are dropped. */
+const NO_FIGURES = {
+  valueKmh: null,
+  limitsByClass: null,
+  restrictHeightM: null,
+  restrictWidthM: null,
+  restrictWeightT: null,
+  feeByClass: null,
+  feeByGroup: null,
+};
+
+/** Figures that a moderator does not edit, such as a camera's limit, last until the type changes. */
 export function withDetails(hazard: Hazard, details: HazardDetails): Hazard {
   const { value, limitsByClass, feeByGroup, ...common } = details;
   const measure = measureOf(details);
-  const isToll = details.kind === 'toll';
   return {
     ...hazard,
+    ...(!sameType(hazard, details) && NO_FIGURES),
     ...common,
-    valueKmh: null,
-    restrictHeightM: null,
-    restrictWidthM: null,
-    restrictWeightT: null,
     ...(measure && { [measure]: value }),
-    limitsByClass: measure === 'valueKmh' ? limitsByClass : null,
-    feeByGroup: isToll ? feeByGroup : null,
-    feeByClass: isToll ? hazard.feeByClass : null,
-    source: 'community',
+    ...(measure === 'valueKmh' && { limitsByClass }),
+    ...(details.kind === 'toll' && { feeByGroup }),
   };
 }

@@ -5,6 +5,7 @@ import {
   type HazardKind,
   type HazardSubtype,
 } from '../hazards/hazard';
+import { SIZE_FIELDS } from '../hazards/signs';
 
 /** What a driver can say of something that is already on the map. */
 export const CHANGE_SUBTYPES = ['removed', 'incorrect', 'other'] as const;
@@ -49,11 +50,7 @@ export const MEASURES = {
 } as const;
 export type Measure = keyof typeof MEASURES;
 
-const SIGN_MEASURES: Partial<Record<HazardSubtype, Measure>> = {
-  max_height: 'restrictHeightM',
-  max_width: 'restrictWidthM',
-  max_weight: 'restrictWeightT',
-};
+const SIGN_MEASURES: Partial<Record<HazardSubtype, Measure>> = SIZE_FIELDS;
 
 /** The figure without which this type gives no alert; null when it needs none. */
 export function measureOf({ kind, subtype }: ReportType): Measure | null {

@@ -1,7 +1,13 @@
 import { services } from '../../shared/services';
-import { handPlacesTo } from '../places';
+import { erasePlaces, handPlacesTo } from '../places';
 import { resetStored } from '../stored';
-import { currentUserId, onUserChange, signOut, useAccount } from './state';
+import {
+  currentUserId,
+  onDeletedElsewhere,
+  onUserChange,
+  signOut,
+  useAccount,
+} from './state';
 import { startSync, withoutSyncing } from './sync';
 
 /** Leaves the phone as after a fresh install, which brings back onboarding. */
@@ -34,6 +40,7 @@ export function startAccount(): void {
   const followUser = () => handPlacesTo(currentUserId());
   followUser();
   onUserChange(followUser);
+  onDeletedElsewhere(erasePlaces);
   startSync();
   services().signIn.subscribe(user => {
     // Firebase signs a deleted user out, which tells us of a deletion whose answer was lost.

@@ -1,3 +1,4 @@
+import { create } from 'zustand';
 import type {
   CallableName,
   RequestOf,
@@ -6,7 +7,6 @@ import type {
 import { ApiError, errorCodeOf } from '../../core/api/errors';
 import { services } from '../../shared/services';
 import type { User } from '../../shared/services/remote';
-import { erasePlaces } from '../places';
 import { createStored } from '../stored';
 
 interface Account {
@@ -33,6 +33,11 @@ export function onUserChange(listener: (leftId?: string) => void): void {
   });
 }
 
+const deletedUserId = create<string | null>(() => null);
+
+/** Fires, just before the sign-out, on learning that another phone has deleted the account. */
+export const onDeletedElsewhere = deletedUserId.subscribe;
+
 export async function signOut(): Promise<void> {
   const { signIn, secrets } = services();
   useAccount.setState({ user: null, deleting: false });
@@ -57,7 +62,7 @@ export async function callAsUser<N extends CallableName>(
       userId === currentUserId() &&
       !useAccount.getState().deleting;
     if (deletedElsewhere) {
-      erasePlaces();
+      deletedUserId.setState(userId);
       await signOut();
     }
     throw error;

@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '../../core/time';
 import { services } from '../../shared/services';
-import { onUserChange } from '../account/state';
+import { onDeletedElsewhere, onUserChange } from '../account/state';
 import { moderationQueue } from './moderation';
 import { myReports } from './myReports';
-import { dropPhotosWithTheirReports, sendOutbox } from './outbox';
+import { discardWhere, dropPhotosWithTheirReports, sendOutbox } from './outbox';
 
 export function startReports(): void {
   const { online, clock } = services();
@@ -13,6 +13,7 @@ export function startReports(): void {
     moderationQueue.clear();
     void sendOutbox();
   });
+  onDeletedElsewhere(id => discardWhere(report => report.ownerId === id));
   online.subscribe(connected => connected && sendOutbox());
   clock.every(MINUTE_MS, sendOutbox);
   void sendOutbox();

@@ -39,11 +39,14 @@ export const useOutbox = createStored<{ reports: Unsent[] }>(
 
 const inTurn = pLimit(1);
 
-export function discardUnsent(clientId: string): void {
+export function discardWhere(unwanted: (report: Unsent) => boolean): void {
   useOutbox.setState(({ reports }) => ({
-    reports: reports.filter(report => report.clientId !== clientId),
+    reports: reports.filter(report => !unwanted(report)),
   }));
 }
+
+export const discardUnsent = (clientId: string): void =>
+  discardWhere(report => report.clientId === clientId);
 
 function setRefusal(clientId: string, refusal: ErrorCode | null): void {
   useOutbox.setState(({ reports }) => ({
