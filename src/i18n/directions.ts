@@ -7,6 +7,7 @@ export interface Turn {
   street: string;
   /** The driver is on that road already. */
   sameStreet?: boolean;
+  offFerry?: boolean;
   bearingDeg?: number;
   /** Which exit of a roundabout. */
   exit?: number;
@@ -23,15 +24,13 @@ const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth', 'seven
 
 /** A name that says what sort of road it is, or a route number, takes no "đường" before it. */
 const TITLED =
-  /^(đường|phố|đại lộ|xa lộ|quốc lộ|tỉnh lộ|hương lộ|liên tỉnh|cao tốc|tuyến|cầu|hầm|hẻm|ngõ|ngách|kiệt|đèo|phà|lối|nút giao|vòng xoay|vòng xuyến|công trường|quảng trường) /i;
+  /^(phố|đại lộ|xa lộ|quốc lộ|tỉnh lộ|hương lộ|liên tỉnh|cao tốc|tuyến|cầu|hầm|hẻm|ngõ|ngách|kiệt|đèo|phà|lối|nút giao|vòng xoay|vòng xuyến|công trường|quảng trường) /i;
 const ROUTE_NUMBER = /^[A-ZĐ]{2,3}[. ]?\d/;
 
-function streetPhrase(name: string): string {
-  if (ROUTE_NUMBER.test(name)) return name;
-  return TITLED.test(name)
-    ? name.replace(TITLED, title => title.toLowerCase())
-    : t('directions.street', { name });
-}
+const streetPhrase = (name: string): string =>
+  TITLED.test(name) || ROUTE_NUMBER.test(name)
+    ? name
+    : t('directions.street', { name: name.replace(/^đường /i, '') });
 
 function actionOf({ maneuver, bearingDeg = 0, exit }: Turn): string {
   switch (maneuver) {
@@ -62,6 +61,7 @@ function joinerOf({ maneuver, sameStreet }: Turn) {
 
 export function instructionOf(turn: Turn): string {
   const { maneuver, street, side, toward } = turn;
+  if (turn.offFerry) return t('directions.leaveFerry');
   const action = actionOf(turn);
   if (maneuver === 'arrive' || maneuver === 'waypoint') {
     return side ? t(`directions.side.${side}`, { action }) : action;

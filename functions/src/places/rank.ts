@@ -12,6 +12,11 @@ const PER_SHARE_OF_NAME = 0.4;
 const START_OF_NAME = 0.1;
 const UNFINISHED_WORD = 0.12;
 const PER_EXTRA_PHRASE = 0.08;
+/** Part of an old name or of a category counts for less than part of the name on the screen. */
+const OTHER_NAME_SHARE = 0.85;
+/** One syllable, apart from the rest of the query, is mostly a coincidence. */
+const LONE_SYLLABLE_SHARE = 0.4;
+const SYLLABLE_LETTERS = 5;
 /** A shop on Lê Lợi is a poor answer to "Lê Lợi". */
 const STREET_ONLY_SHARE = 0.3;
 
@@ -60,10 +65,21 @@ export function fitOf(place: PlaceRow, query: readonly string[]): number {
   let fit = PER_EXTRA_PHRASE;
   let named = false;
   for (let from = 0; from < query.length;) {
-    const phrase = [...names, street]
-      .map(name => ({ name, ...phraseIn(name, query, from) }))
-      .reduce((a, b) => (b.length + b.fit > a.length + a.fit ? b : a));
-    named ||= phrase.name !== street;
+    let phrase = { length: 0, fit: 0 };
+    let ofStreet = false;
+    for (const name of [...names, street]) {
+      const next = phraseIn(name, query, from);
+      if (next.fit < 1 && name !== names[0]) next.fit *= OTHER_NAME_SHARE;
+      if (next.length + next.fit <= phrase.length + phrase.fit) continue;
+      phrase = next;
+      ofStreet = name === street;
+    }
+    named ||= !ofStreet;
+    const lone =
+      phrase.length === 1 &&
+      query.length > 1 &&
+      query[from]!.length <= SYLLABLE_LETTERS;
+    if (lone && phrase.fit < 1) phrase.fit *= LONE_SYLLABLE_SHARE;
     fit += (phrase.fit * phrase.length) / query.length - PER_EXTRA_PHRASE;
     from += phrase.length || 1;
   }

@@ -1,4 +1,5 @@
 import { distanceM, type LatLon } from '../../../src/core/geo/point';
+import { fold } from '../../../src/core/locations/fold';
 import { LOCALITY_TOKEN, wholeNameToken, type PlaceRow } from './layout';
 import type { PlaceIndex } from './placeIndex';
 import { withoutAreaTitle, withoutStreetTitle, wordsOf } from './words';
@@ -14,7 +15,9 @@ const MAX_AREAS = 3;
 /** As in "thành phố Hồ Chí Minh". */
 const MAX_AREA_WORDS = 5;
 const NAMESAKES = 20;
-const COUNTRY_OR_POSTCODE = /,\s*vi[eệ]t ?nam\s*$|(?<=,.*)\b\d{5,6}\b/giu;
+const COUNTRY_OR_POSTCODE = /,\s*viet ?nam\s*$|(?<=,.*)\b\d{5,6}\b/g;
+
+const NEARBY = /\sgan (day|nhat|toi)\s*$/;
 
 function findArea(index: PlaceIndex, words: string[], near: LatLon) {
   const name = wholeNameToken(withoutAreaTitle(words));
@@ -63,8 +66,9 @@ export function* readingsOf(
   text: string,
   near: LatLon,
 ): Generator<Reading> {
-  const parts = text
+  const parts = fold(text)
     .replace(COUNTRY_OR_POSTCODE, '')
+    .replace(NEARBY, '')
     .split(',')
     .map(wordsOf)
     .filter(words => words.length > 0);

@@ -64,8 +64,10 @@ const BEFORE_NUMBER = new RegExp(
   'g',
 );
 
-/** Streets named after dates are written in figures, in words, and with a slash. */
 const SPELLINGS: readonly [RegExp, string][] = [
+  // Lý and Lí are both right.
+  [/\b([hklmst]|qu)y\b/g, '$1i'],
+  // Streets named after dates are written in figures, in words, and with a slash.
   [/\bthang tam\b/g, 'thang 8'],
   [/\bba thang hai\b/g, '3 thang 2'],
   [/(?<=\bduong )(\d\d?)\/(\d\d?)(?= |$)/g, '$1 thang $2'],

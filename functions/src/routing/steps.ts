@@ -26,7 +26,9 @@ const MANEUVER_OF_TYPE = new Map(
   TYPES.flatMap(([name, types]) => types.map(type => [type, name])),
 );
 const SIDE_OF_TYPE: Record<number, Turn['side']> = { 5: 'right', 6: 'left' };
+const CONTINUE = 8;
 const ROUNDABOUT_EXIT = 27;
+const FERRY_EXIT = 29;
 const TURNING_BACK_DEG = 150;
 
 type Draft = Turn & { alongM: number; timeS: number };
@@ -34,6 +36,7 @@ type Draft = Turn & { alongM: number; timeS: number };
 const turnOf = (raw: ValhallaManeuver): Turn => ({
   maneuver: MANEUVER_OF_TYPE.get(raw.type) ?? 'straight',
   street: (raw.begin_street_names ?? raw.street_names)?.[0] ?? '',
+  offFerry: raw.type === FERRY_EXIT,
   bearingDeg: raw.bearing_after,
   exit: raw.roundabout_exit_count,
   side: SIDE_OF_TYPE[raw.type],
@@ -64,6 +67,12 @@ export function stepsOf(legs: readonly Leg[], line: Line): RouteStep[] {
         if (turn > TURNING_BACK_DEG)
           drafts.push({ ...draft, maneuver: 'u_turn' });
         else Object.assign(last, { street: draft.street, timeS: draft.timeS });
+      } else if (
+        last &&
+        raw.type === CONTINUE &&
+        [last.street, ''].includes(draft.street)
+      ) {
+        last.timeS += draft.timeS;
       } else {
         drafts.push({ ...draft, sameStreet: draft.street === last?.street });
       }

@@ -6,11 +6,12 @@ import { t } from '../../../src/i18n';
 import { middleOf } from './centre';
 import type { Entry } from './entry';
 
-/** A ward or village within about 3 km, and a town or city within about 20, say where a place is. */
-const NEARBY = [
-  { minReachKm: 5, maxReachKm: 15, withinDeg: 0.03 },
-  { minReachKm: 40, maxReachKm: Infinity, withinDeg: 0.18 },
-];
+/** The least reach of a ward or village, and of a town or city. */
+const WARD_KM = 5;
+const TOWN_KM = 40;
+/** They say where a place is from within about 3 km and 20 km. */
+const WARD_WITHIN_DEG = 0.03;
+const TOWN_WITHIN_DEG = 0.18;
 
 /** Fewer addresses than this may share a typing mistake. */
 const MIN_DISTRICT_ADDRESSES = 3;
@@ -19,6 +20,18 @@ const DISTRICT_REACH_KM = 14;
 const NAMESAKE_GRID = new Grid(2);
 
 const keyOf = (name: string) => withoutAreaTitle(wordsOf(name)).join(' ');
+
+function nearestOf<T extends LatLon>(
+  points: readonly T[],
+  withinDeg: number,
+): (to: LatLon) => T | undefined {
+  if (points.length === 0) return () => undefined;
+  const index = new Flatbush(points.length);
+  for (const { lat, lon } of points) index.add(lon, lat);
+  index.finish();
+  return ({ lat, lon }) =>
+    points[index.neighbors(lon, lat, 1, withinDeg)[0] ?? -1];
+}
 
 /** The localities of an extract, and the districts that outlive the 2025 merger only in addresses. */
 export class Areas {
@@ -68,26 +81,31 @@ export class Areas {
     return [...this.localities.values()].flat();
   }
 
-  /** Names the mapped localities round a point. Nearest is not always inside, so the wording says "near". */
+  /** Gives a function that names the areas of an address. The nearest ward may not hold a place, hence "near". */
   describer(): (entry: Entry) => string[] {
     const all = [...this.localities.values()].flat();
-    const levels = NEARBY.flatMap(({ minReachKm, maxReachKm, withinDeg }) => {
-      const entries = all.filter(
-        ({ reachKm }) => reachKm >= minReachKm && reachKm <= maxReachKm,
-      );
-      if (entries.length === 0) return [];
-      const index = new Flatbush(entries.length);
-      for (const { lat, lon } of entries) index.add(lon, lat);
-      index.finish();
-      return { entries, index, minReachKm, withinDeg };
-    });
+    const wardNear = nearestOf(
+      all.filter(({ reachKm }) => reachKm >= WARD_KM && reachKm < TOWN_KM),
+      WARD_WITHIN_DEG,
+    );
+    const towns = all
+      .filter(({ reachKm }) => reachKm >= TOWN_KM)
+      .map(town => ({ ...town, keys: town.aliases.map(keyOf) }));
+    const townNear = nearestOf(towns, TOWN_WITHIN_DEG);
     const near = t('directions.near');
-    return ({ kind, reachKm, lat, lon }) =>
-      levels
-        .filter(({ minReachKm }) => kind !== 'locality' || reachKm < minReachKm)
-        .flatMap(({ entries, index, withinDeg }) =>
-          index.neighbors(lon, lat, 1, withinDeg).map(at => entries[at]!.name),
-        )
-        .map((name, i) => (i === 0 ? `${near} ${name}` : name));
+
+    return entry => {
+      const town = townNear(entry);
+      const last = entry.areas?.at(-1);
+      // One city is mapped as `Ho Chi Minh City`, `TP.HCM` and a dozen more.
+      if (last)
+        return town?.keys.includes(keyOf(last))
+          ? entry.areas!.with(-1, town.name)
+          : entry.areas!;
+      const ownKm = entry.kind === 'locality' ? entry.reachKm : 0;
+      return [ownKm < WARD_KM && wardNear(entry), ownKm < TOWN_KM && town]
+        .filter(area => !!area)
+        .map(({ name }, i) => (i === 0 ? `${near} ${name}` : name));
+    };
   }
 }

@@ -33,7 +33,7 @@ function spellingsOf(name: string, kind: Entry['kind']): string[] {
   if (kind === 'locality') return [full, withoutAreaTitle(words).join(' ')];
   if (kind !== 'street') return [full, full.replace(PLACE_TITLE, '')];
   const bare = withoutStreetTitle(words).join(' ');
-  return [full, bare, `duong ${bare.replace(/^so /, '')}`];
+  return [bare, full, `duong ${bare.replace(/^so /, '')}`];
 }
 
 /** What a place is found by. */
@@ -70,13 +70,12 @@ export function termsOf({
 }
 
 /** What a place is shown as. */
-export function labelOf(entry: Entry, areasNear: (entry: Entry) => string[]) {
-  const { kind, name, houseNumber, street, areas = [] } = entry;
+export function labelOf(
+  { kind, name, houseNumber, street }: Entry,
+  areas: readonly string[],
+) {
   const house = houseNumber ? `${houseNumber} ${street}` : street;
-  const parts = [
-    kind !== 'address' && house,
-    ...(areas.length > 0 ? areas : areasNear(entry)),
-  ];
+  const parts = [kind !== 'address' && house, ...areas];
   return {
     name: name.normalize().slice(0, MAX_NAME_LENGTH),
     address: [...new Set(parts)]

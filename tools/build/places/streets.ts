@@ -1,3 +1,7 @@
+import {
+  withoutStreetTitle,
+  wordsOf,
+} from '../../../functions/src/places/words';
 import { Grid } from '../../../src/core/geo/grid';
 import {
   boundsAround,
@@ -68,67 +72,99 @@ function* connectedParts<T extends LatLon>(points: T[]): Generator<T[]> {
   }
 }
 
+/** What the ways of a street are called. Its samples share one. */
+interface Naming {
+  /** The same for `Đường Cách Mạng Tháng 8` and `Cách Mạng Tháng Tám`. */
+  key: string;
+  names: string[];
+  ref?: string;
+  reachKm: number;
+}
+
+function commonest(values: string[]): string {
+  const counts = new Map<string, number>();
+  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
+  return [...counts].reduce((a, b) => (b[1] > a[1] ? b : a))[0];
+}
+
 /** Joins the many ways of a street into one search result. */
 export class Streets {
-  /** Each name's samples form a list through `previous`, outside the JavaScript heap. */
-  private readonly lastOfName = new Map<string, number>();
+  private readonly namings = new Map<string, Naming>();
+  private readonly namingOfSample: Naming[] = [];
+  private readonly lats = new Column(Float64Array);
+  private readonly lons = new Column(Float64Array);
+  /** The samples of one key form a list through `previous`, outside the JavaScript heap. */
+  private readonly lastOfKey = new Map<string, number>();
   private readonly previous = new Column(Int32Array);
-  /** Latitude, longitude and reach of each sample. */
-  private readonly samples = new Column(Float64Array);
-  private readonly aliasesAt = new Map<number, string[]>();
 
   add(tags: Tags, roadClass: RoadClass, line: () => LatLon[]): void {
-    const names = [...namesOf(tags), ...(tags.ref?.split(';') ?? [])];
+    const refs = tags.ref?.split(';') ?? [];
+    const names = [...namesOf(tags), ...refs];
     const structure = tags['bridge:name'] ?? tags['tunnel:name'];
-    if (names.length > 0) this.addNamed(names, roadClass, line());
-    if (structure) this.addNamed([structure], roadClass, line());
+    if (names[0])
+      this.addNamed(this.namingOf(names, roadClass, refs[0]), line());
+    if (structure) this.addNamed(this.namingOf([structure], roadClass), line());
   }
 
   *entries(): Generator<Entry> {
-    const previous = this.previous.values();
-    const samples = this.samples.values();
+    const [previous, lats, lons] = [
+      this.previous.values(),
+      this.lats.values(),
+      this.lons.values(),
+    ];
     let road = 0;
-    for (const [name, last] of this.lastOfName) {
-      const points = [];
+    for (const last of this.lastOfKey.values()) {
+      const samples = [];
       for (let at = last; at >= 0; at = previous[at]!) {
-        const [lat = 0, lon = 0, reachKm = 0] = samples.subarray(
-          3 * at,
-          3 * at + 3,
-        );
-        points.push({
-          lat,
-          lon,
-          reachKm,
-          aliases: this.aliasesAt.get(at) ?? [],
+        samples.push({
+          lat: lats[at]!,
+          lon: lons[at]!,
+          naming: this.namingOfSample[at]!,
         });
       }
-      for (const part of connectedParts(points)) {
+      for (const part of connectedParts(samples)) {
         road++;
         for (const stretch of STRETCH_GRID.group(part).values()) {
-          const { lat, lon } = middleOf(stretch);
-          const aliases = [...new Set(stretch.flatMap(point => point.aliases))];
-          const reachKm = Math.max(...stretch.map(point => point.reachKm));
-          yield { kind: 'street', name, aliases, reachKm, lat, lon, road };
+          const { lat, lon, naming } = middleOf(stretch);
+          const namings = stretch.map(sample => sample.naming);
+          const name = commonest(namings.map(({ names }) => names[0]!));
+          yield {
+            kind: 'street',
+            name,
+            aliases: [...new Set(namings.flatMap(({ names }) => names))],
+            street: naming.ref === name ? undefined : naming.ref,
+            reachKm: Math.max(...namings.map(({ reachKm }) => reachKm)),
+            lat,
+            lon,
+            road,
+          };
         }
       }
     }
   }
 
-  private addNamed(
-    [first = '', ...aliases]: string[],
+  private namingOf(
+    names: string[],
     roadClass: RoadClass,
-    line: LatLon[],
-  ): void {
-    const name = first.normalize();
-    const reachKm = ALLEY_NAME.test(name)
-      ? ALLEY_REACH_KM
-      : REACH_KM[roadClass];
+    ref?: string,
+  ): Naming {
+    const id = [roadClass, ...names].join(';');
+    if (!this.namings.has(id)) {
+      const key = withoutStreetTitle(wordsOf(names[0]!)).join(' ');
+      const reachKm = ALLEY_NAME.test(names[0]!.normalize())
+        ? ALLEY_REACH_KM
+        : REACH_KM[roadClass];
+      this.namings.set(id, { key, names, ref, reachKm });
+    }
+    return this.namings.get(id)!;
+  }
+
+  private addNamed(naming: Naming, line: LatLon[]): void {
     for (const { lat, lon } of samplesOf(line)) {
-      const at = this.previous.length;
-      if (aliases.length > 0) this.aliasesAt.set(at, aliases);
-      this.previous.push(this.lastOfName.get(name) ?? -1);
-      this.lastOfName.set(name, at);
-      for (const value of [lat, lon, reachKm]) this.samples.push(value);
+      this.previous.push(this.lastOfKey.get(naming.key) ?? -1);
+      this.lastOfKey.set(naming.key, this.namingOfSample.push(naming) - 1);
+      this.lats.push(lat);
+      this.lons.push(lon);
     }
   }
 }

@@ -43,8 +43,8 @@ export class PlaceWriter {
     this.count++;
   }
 
-  /** Returns the number of places. `areasNear` words the address of one that has no area mapped. */
-  finish(areasNear: (entry: Entry) => string[]): number {
+  /** Returns the number of places. */
+  finish(areasOf: (entry: Entry) => string[]): number {
     this.unsorted.flush();
     const places = this.inserter('places', 10);
     const words = this.inserter('words (rowid, tokens)', 2);
@@ -58,7 +58,7 @@ export class PlaceWriter {
       const [position, json] = row as [number, string];
       const entry = JSON.parse(json) as Entry;
       const { lat, lon, kind, reachKm, road } = entry;
-      const { name, address } = labelOf(entry, areasNear);
+      const { name, address } = labelOf(entry, areasOf(entry));
       const { names, street, tokens } = termsOf(entry);
       id = Math.max(id + 1, position);
       places.add([

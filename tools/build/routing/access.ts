@@ -101,18 +101,13 @@ export function encodeAccess(
     ),
   }));
   const allowed = profiles.filter(({ open }) => open.length > 0);
-  if (allowed.length === 0) return null;
-
+  const motorcycle = allowed.find(({ costing }) => costing === 'motorcycle');
   // Valhalla has one direction for all automobiles, and can only exempt motorcycles from it.
-  const automobiles = allowed.filter(({ costing }) => costing !== 'motorcycle');
-  const flow = DIRECTIONS.filter(d =>
-    (automobiles.length > 0 ? automobiles : allowed).some(({ open }) =>
-      open.includes(d),
-    ),
-  );
-  const contraflow = allowed.some(({ open }) =>
-    open.some(d => !flow.includes(d)),
-  );
+  const flow = (allowed.find(profile => profile !== motorcycle) ?? motorcycle)
+    ?.open;
+  if (!flow) return null;
+  const contraflow = motorcycle?.open.some(d => !flow.includes(d));
+
   const tags = sizeTags(closures);
   tags.oneway = flow.length === 2 ? 'no' : flow[0] === 'forward' ? 'yes' : '-1';
   if (contraflow) tags['motorcycle:backward'] = 'yes';

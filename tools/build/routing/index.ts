@@ -7,12 +7,13 @@ import {
 import { STATION_LENGTH_M } from '../../../functions/src/routing/tolls';
 import type { LatLon } from '../../../src/core/geo/point';
 import { readOsm } from '../../osm/read';
+import { isTollBooth } from '../../osm/roadTags';
 import type { BuildContext } from '../context';
 import { indexPoints } from '../hazards/nearby';
 import { RoutingExtract } from './extract';
 import { SurveyMatcher } from './survey';
 import { buildTiles } from './tiles';
-import { wayReader } from './ways';
+import { WayReader } from './ways';
 
 /** The mapped booths of the toll stations, which leaves out the gates of car parks. */
 function mappedBooths({ features, hazards }: BuildContext): LatLon[] {
@@ -20,10 +21,7 @@ function mappedBooths({ features, hazards }: BuildContext): LatLon[] {
     hazards.filter(({ kind }) => kind === 'toll'),
   );
   return features
-    .filter(
-      ({ tags }) =>
-        tags.barrier === 'toll_booth' || tags.highway === 'toll_gantry',
-    )
+    .filter(({ tags }) => isTollBooth(tags))
     .filter(booth => stationsNear(booth, STATION_LENGTH_M).length > 0)
     .map(({ lat, lon }) => ({ lat, lon }));
 }
@@ -37,18 +35,18 @@ export async function buildRouting(context: BuildContext): Promise<void> {
 
   const extract = new RoutingExtract(file, context);
   const survey = new SurveyMatcher(context.surveyed);
-  const routedParts = wayReader(context);
+  const ways = new WayReader(context);
   for await (const batch of readOsm(context.osm, 'Preparing routing')) {
     for (const element of batch) {
       if (element.type === 'node') extract.addNode(element);
       if (element.type !== 'way') continue;
-      for (const way of routedParts(element)) {
+      for (const way of ways.read(element)) {
         if (!survey.hold(way)) extract.addWay(way);
       }
     }
   }
   const booths = [...mappedBooths(context), ...survey.place()];
-  for (const way of survey.held) extract.addWay(way);
+  for (const way of [...survey.held, ...ways.ferries()]) extract.addWay(way);
   extract.close();
 
   const rules: RoadRules = { barriers: extract.barriers, booths };

@@ -1,12 +1,14 @@
 import {
   bearingDeg,
   distanceM,
+  travel,
   turnDeg,
   type LatLon,
 } from '../../../src/core/geo/point';
 import type { RoadClass } from '../../../src/core/roads/road';
 import type { Tags } from '../../osm/elements';
 import type { WayRules } from '../../osm/roadTags';
+import type { StreetGrid } from '../roads/streetGrid';
 
 /**
  * What a car averages by day in mixed traffic, in km/h, before the time that Valhalla adds for
@@ -34,6 +36,15 @@ const WINDING_DEG_PER_KM = 250;
 const WINDING_KMH = 32;
 const WINDING_MIN_LENGTH_M = 500;
 
+/** City traffic spills this far out of the street grid, onto bridges, ring roads and arteries. */
+const CITY_FRINGE_M = 1500;
+
+const isInCity = (point: LatLon, inStreetGrid: StreetGrid): boolean =>
+  inStreetGrid(point) ||
+  [0, 90, 180, 270].some(bearing =>
+    inStreetGrid(travel(point, CITY_FRINGE_M, bearing)),
+  );
+
 function isWinding(points: readonly LatLon[]): boolean {
   let lengthM = 0;
   let turnedDeg = 0;
@@ -54,10 +65,12 @@ export function usualSpeedKmh(
   road: WayRules['road'],
   tags: Tags,
   points: readonly LatLon[],
-  inCity: boolean,
+  inStreetGrid: StreetGrid,
 ): number {
   const [city, country] = SPEED_KMH[road.expressway ? 'motorway' : road.class];
-  const caps = [inCity ? city : country];
+  const caps = [
+    isInCity(points[points.length >> 1]!, inStreetGrid) ? city : country,
+  ];
   const limitKmh = road.limitsByClass?.car ?? road.limitKmh;
   if (limitKmh) caps.push(limitKmh * SHARE_OF_LIMIT);
   if (road.link) caps.push(RAMP_KMH);

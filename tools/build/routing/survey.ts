@@ -4,7 +4,7 @@ import type { Hazard } from '../../../src/core/hazards/hazard';
 import { Line } from '../../../src/core/roads/line';
 import { VERGE_M } from '../../../src/core/roads/ownership';
 import { indexCorridor } from '../../../functions/src/routing/corridor';
-import { DIRECTIONS } from './access';
+
 import type { RoutedWay } from './ways';
 
 type MeasuredWay = { way: RoutedWay; line: Line };
@@ -16,23 +16,21 @@ function nearestLane(
 ) {
   return ways
     .flatMap(({ way, line }) =>
-      DIRECTIONS.filter(direction => way.flows[direction]).flatMap(
-        direction => {
-          const turned = direction === 'forward' ? 0 : 180;
-          const foot = line.nearest(
-            point,
-            bearingDeg === null ? null : bearingDeg + turned,
-          );
-          if (!foot || foot.offsetM > VERGE_M) return [];
-          return {
-            ...foot,
-            bearingDeg: foot.bearingDeg + turned,
-            way,
-            line,
-            direction,
-          };
-        },
-      ),
+      way.flows.flatMap(direction => {
+        const turned = direction === 'forward' ? 0 : 180;
+        const foot = line.nearest(
+          point,
+          bearingDeg === null ? null : bearingDeg + turned,
+        );
+        if (!foot || foot.offsetM > VERGE_M) return [];
+        return {
+          ...foot,
+          bearingDeg: foot.bearingDeg + turned,
+          way,
+          line,
+          direction,
+        };
+      }),
     )
     .sort((a, b) => a.offsetM - b.offsetM)[0];
 }

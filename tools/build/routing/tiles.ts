@@ -11,7 +11,7 @@ import { writeTimeZones } from './timezone';
 /** Each thread takes a few hundred megabytes on the whole country. */
 const MAX_THREADS = 4;
 /** The builder logs one timing line as it ends each step. */
-const STEPS = 14;
+const STEPS = 20;
 const LOG_LINES_SHOWN = 5;
 
 /** The package's `valhalla` command reports success when the builder is killed, so it is only asked where that is. */
@@ -51,11 +51,12 @@ export async function buildTiles(
   });
   const progress = startProgress('Building routing tiles', STEPS);
   let lastLines: string[] = [];
-  let steps = 0;
+  const steps = new Set<string>();
   createInterface(builder.stderr).on('line', line => {
     lastLines = [...lastLines, line].slice(-LOG_LINES_SHOWN);
-    if (line.includes('[TIMING]')) steps++;
-    progress.update(Math.min(steps, STEPS));
+    const step = /\[TIMING\] (\S+)/.exec(line)?.[1];
+    if (step) steps.add(step);
+    progress.update(Math.min(steps.size, STEPS));
   });
   const [code, signal] = await once(builder, 'close').finally(progress.stop);
   if (code !== 0) {

@@ -1,6 +1,9 @@
 import type { Closure } from '../../../functions/src/routing/files';
 import type { LatLon } from '../../../src/core/geo/point';
-import { vehicleOf } from '../../../src/core/vehicles/vehicles';
+import {
+  vehicleOf,
+  type VehicleCategory,
+} from '../../../src/core/vehicles/vehicles';
 import { bannedHours, type Direction } from '../../osm/access';
 import type { OsmWay, Tags } from '../../osm/elements';
 import { MODES } from '../../osm/modes';
@@ -9,6 +12,7 @@ import { isAtLeast, nameOf, readWay, type WayRules } from '../../osm/roadTags';
 import { TagReader } from '../../osm/tagReader';
 import type { BuildContext } from '../context';
 import { ALLEY_NAME } from '../places/streets';
+import type { StreetGrid } from '../roads/streetGrid';
 import {
   closedUnless,
   closuresOf,
@@ -26,7 +30,8 @@ export interface RoutedWay {
   points: LatLon[];
   /** What Valhalla is told, access aside. */
   tags: Partial<Tags>;
-  flows: Record<Direction, boolean>;
+  /** The directions that one-way rules leave to anyone. */
+  flows: readonly Direction[];
   closures: Closures;
   /** Closures of a single segment. */
   signs: { segment: number; direction: Direction; closure: Closure }[];
@@ -38,7 +43,7 @@ function roadTags(
   { road }: WayRules,
   tags: Tags,
   points: LatLon[],
-  inCity: boolean,
+  inStreetGrid: StreetGrid,
 ) {
   const name = nameOf(tags);
   const highway =
@@ -58,91 +63,110 @@ function roadTags(
     lanes: tags.lanes,
     destination: tags.destination,
     'maxspeed:practical': String(
-      usualSpeedKmh({ ...road, class: highway }, tags, points, inCity),
+      usualSpeedKmh({ ...road, class: highway }, tags, points, inStreetGrid),
     ),
   };
 }
 
-/** Most river crossings take only motorbikes, so a ferry carries more only where it says so. */
-function ferryClosures(tags: Tags): Closures {
+function ferryClosures(tags: Tags, joinsMainRoads: boolean): Closures {
   const reader = new TagReader(tags);
+  const large =
+    joinsMainRoads ||
+    /^(trunk|primary|secondary|tertiary)$/.test(tags.ferry ?? '');
+  const carries = (category: VehicleCategory) =>
+    large ||
+    vehicleOf(category).class === 'motorcycle' ||
+    MODES[category].some(mode => tags[mode] === 'yes');
   const closures = [
     ...closedUnless(
-      category =>
-        bannedHours(reader, category, 'forward') !== null &&
-        (vehicleOf(category).class === 'motorcycle' ||
-          /^(trunk|primary|secondary|tertiary)$/.test(tags.ferry ?? '') ||
-          MODES[category].some(mode => tags[mode] === 'yes')),
+      c => carries(c) && bannedHours(reader, c, 'forward') !== null,
     ),
     ...readSizeLimits(reader, 'forward').map(sizeClosure),
   ];
   return { forward: closures, backward: closures };
 }
 
-/** Gives a function that turns an OSM way into what routing needs: nothing, or its unbroken parts. */
-export function wayReader({ nodes, features, inStreetGrid }: BuildContext) {
-  const closuresOfRules = new Map<WayRules, Closures>();
-  const limitedNodes = new Map(
-    features
-      .map(({ id, tags }) => [nodes.indexOf(id), new TagReader(tags)] as const)
-      .filter(([, reader]) =>
-        DIRECTIONS.some(d => readSizeLimits(reader, d).length > 0),
-      ),
-  );
+/** Turns OSM's ways into what routing needs. */
+export class WayReader {
+  private readonly closuresOfRules = new Map<WayRules, Closures>();
+  private readonly limitedNodes: Map<number, TagReader>;
+  private readonly onMainRoad: Uint8Array;
+  private readonly ferryWays: OsmWay[] = [];
 
-  /** Valhalla ignores a limit on a node, so it goes on the segment that leads up to it. */
-  function signsOn(run: readonly number[]): RoutedWay['signs'] {
-    return run.flatMap((node, i) => {
-      const reader = limitedNodes.get(node);
-      if (!reader) return [];
-      return DIRECTIONS.flatMap(direction =>
-        readSizeLimits(reader, direction).map(limit => ({
-          segment: direction === 'forward' ? i - 1 : i,
-          direction,
-          closure: sizeClosure(limit),
-        })),
-      );
+  constructor(private readonly context: BuildContext) {
+    const { nodes, features } = context;
+    this.onMainRoad = new Uint8Array(nodes.size);
+    this.limitedNodes = new Map(
+      features.map(({ id, tags }) => [nodes.indexOf(id), new TagReader(tags)]),
+    );
+  }
+
+  /** The unbroken parts of a road. A ferry is kept for `ferries`. */
+  read(way: OsmWay): RoutedWay[] {
+    const { tags = {} } = way;
+    if (tags.route === 'ferry') this.ferryWays.push(way);
+    const rules = tags.route === 'ferry' ? null : readWay(tags);
+    if (!rules) return [];
+    if (!this.closuresOfRules.has(rules))
+      this.closuresOfRules.set(rules, closuresOf(rules));
+    return this.partsOf(way).map(part => {
+      if (isAtLeast(rules.road.class, 'secondary')) {
+        for (const node of part.nodes) this.onMainRoad[node] = 1;
+      }
+      return Object.assign(part, {
+        tags: roadTags(rules, tags, part.points, this.context.inStreetGrid),
+        flows: DIRECTIONS.filter(direction => rules[direction].flow.length > 0),
+        closures: this.closuresOfRules.get(rules)!,
+      });
     });
   }
 
-  return ({ id, refs, tags = {} }: OsmWay): RoutedWay[] => {
-    const ferry = tags.route === 'ferry';
-    const rules = ferry ? null : readWay(tags);
-    if (!rules && !ferry) return [];
-    if (rules && !closuresOfRules.has(rules))
-      closuresOfRules.set(rules, closuresOf(rules));
-    const runs: number[][] = [[]];
-    for (const node of refs.map(ref => nodes.indexOf(ref))) {
-      if (node < 0) runs.push([]);
-      else if (node !== runs.at(-1)!.at(-1)) runs.at(-1)!.push(node);
-    }
-    return runs
+  /** Most river crossings take only motorbikes. Which take more shows once every road has been read. */
+  ferries(): RoutedWay[] {
+    return this.ferryWays.flatMap(way => {
+      const { tags = {} } = way;
+      return this.partsOf(way).map(part => ({
+        ...part,
+        tags: {
+          route: 'ferry',
+          name: nameOf(tags) || undefined,
+          duration: tags.duration,
+        },
+        flows: DIRECTIONS,
+        closures: ferryClosures(
+          tags,
+          part.nodes.some(node => this.onMainRoad[node]),
+        ),
+      }));
+    });
+  }
+
+  private partsOf({ id, refs }: OsmWay) {
+    const { nodes } = this.context;
+    return nodes
+      .runsOf(refs)
       .filter(run => run.length > 1)
-      .map(run => {
-        const points = run.map(node => nodes.at(node));
-        return {
-          osmId: id,
-          nodes: run,
-          points,
-          tags: rules
-            ? roadTags(
-                rules,
-                tags,
-                points,
-                inStreetGrid(points[points.length >> 1]!),
-              )
-            : {
-                route: 'ferry',
-                name: nameOf(tags) || undefined,
-                duration: tags.duration,
-              },
-          flows: {
-            forward: rules?.forward.flow.length !== 0,
-            backward: rules?.backward.flow.length !== 0,
-          },
-          closures: rules ? closuresOfRules.get(rules)! : ferryClosures(tags),
-          signs: signsOn(run),
-        };
-      });
-  };
+      .map(run => ({
+        osmId: id,
+        nodes: run,
+        points: run.map(node => nodes.at(node)),
+        signs: this.signsOn(run),
+      }));
+  }
+
+  /** Valhalla ignores a limit on a node, so it goes on the segment that leads up to it. */
+  private signsOn(run: readonly number[]): RoutedWay['signs'] {
+    const signs: RoutedWay['signs'] = [];
+    run.forEach((node, i) => {
+      const reader = this.limitedNodes.get(node);
+      if (!reader) return;
+      for (const direction of DIRECTIONS) {
+        const segment = direction === 'forward' ? i - 1 : i;
+        for (const limit of readSizeLimits(reader, direction)) {
+          signs.push({ segment, direction, closure: sizeClosure(limit) });
+        }
+      }
+    });
+    return signs;
+  }
 }
