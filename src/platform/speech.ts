@@ -56,16 +56,20 @@ function stop(): void {
   Tts.stop(false).catch(() => {});
 }
 
+async function utter(sentence: Sentence, text: string, options: SpeechOptions) {
+  const prepared = await prepare(options);
+  if (current !== sentence) return;
+  const ended = new Promise<void>(resolve => (sentence.end = resolve));
+  sentence.id = Tts.speak(text, prepared);
+  await Promise.all([sentence.id, ended]);
+}
+
 function speak(text: string, options: SpeechOptions): Promise<void> {
   const sentence: Sentence = {};
   current = sentence;
   return withAudioFocus(async inCall => {
     if (inCall) return;
-    const prepared = await prepare(options);
-    if (current !== sentence) return;
-    const ended = new Promise<void>(resolve => (sentence.end = resolve));
-    sentence.id = Tts.speak(text, prepared);
-    await pTimeout(Promise.all([sentence.id, ended]), {
+    await pTimeout(utter(sentence, text, options), {
       milliseconds: DEADLINE.baseMs + DEADLINE.perCharacterMs * text.length,
       fallback: stop,
     });

@@ -1,21 +1,22 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Storage } from '../shared/services/device';
 
-/** SQLite before Android 12 takes 999 values in a query. */
+/** SQLite before Android 12 takes 999 values in a query, and a write reads its keys back. */
 const KEYS_PER_QUERY = 900;
 
-/** Only a named database writes a batch atomically on iOS. */
+/** The default export is the library's old store, where a batch is not atomic on iOS. */
 const database = createAsyncStorage('vunglai');
 
-const inBatches = <T>(
-  keys: readonly string[],
-  query: (batch: string[]) => Promise<T>,
-) =>
-  Promise.all(
-    Array.from({ length: Math.ceil(keys.length / KEYS_PER_QUERY) }, (_, n) =>
-      query(keys.slice(n * KEYS_PER_QUERY, (n + 1) * KEYS_PER_QUERY)),
-    ),
-  );
+async function inBatches<Item, Answer>(
+  items: readonly Item[],
+  query: (batch: Item[]) => Promise<Answer>,
+): Promise<Answer[]> {
+  const answers = [];
+  for (let start = 0; start < items.length; start += KEYS_PER_QUERY) {
+    answers.push(await query(items.slice(start, start + KEYS_PER_QUERY)));
+  }
+  return answers;
+}
 
 export const storage: Storage = {
   async read(keys) {
@@ -25,7 +26,11 @@ export const storage: Storage = {
     });
     return batches.flat();
   },
-  write: database.setMany,
+  async write(rows) {
+    await inBatches(Object.entries(rows), batch =>
+      database.setMany(Object.fromEntries(batch)),
+    );
+  },
   async remove(keys) {
     await inBatches(keys, database.removeMany);
   },

@@ -1,8 +1,8 @@
-<resources>
+<resources xmlns:tools="http://schemas.android.com/tools">
   <style name="AppTheme" parent="Theme.AppCompat.NoActionBar">
     <item name="colorAccent">@color/accent</item>
     <item name="android:windowBackground">@color/page</item>
-    <item name="android:enforceNavigationBarContrast">false</item>
+    <item name="android:enforceNavigationBarContrast" tools:targetApi="29">false</item>
     <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
   </style>
 
