@@ -1,0 +1,37 @@
+import { createPhone } from '.';
+
+declare global {
+  /** A new phone for each test. */
+  var phone: ReturnType<typeof createPhone>;
+  /** Loads a module of src/platform on that phone. */
+  var load: (name: string) => any;
+  /** Lets this much time, and all that was waiting, pass. */
+  var pass: (ms?: number) => Promise<void>;
+}
+
+// React Native's preset replaces these two with stubs.
+for (const name of ['AppState', 'Linking']) {
+  const path = `react-native/Libraries/${name}/${name}`;
+  jest.doMock(path, () => jest.requireActual(path));
+}
+
+// As in a release. In development Expo would look for Metro.
+Object.assign(global, { __DEV__: false });
+global.load = name => require(`../../../src/platform/${name}`);
+global.pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
+
+beforeEach(() => {
+  jest.resetModules();
+  jest.useFakeTimers();
+  const {
+    DeviceEventEmitter,
+    NativeModules,
+    Platform,
+  } = require('react-native');
+  global.phone = createPhone(Platform.OS, (name, body) =>
+    DeviceEventEmitter.emit(name, body),
+  );
+  Object.assign(NativeModules, phone.native);
+  Object.assign(global, { expo: phone.expo });
+  jest.spyOn(console, 'warn').mockImplementation().mockClear();
+});

@@ -1,0 +1,3 @@
+import { testRelease } from './suite';
+
+testRelease('android');
