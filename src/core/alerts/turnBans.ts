@@ -1,5 +1,11 @@
 import { turnDeg } from '../geo/point';
 import type { HazardSubtype } from '../hazards/hazard';
+import {
+  banOnTurning,
+  TURN_BANS,
+  TURN_DEG,
+  type TurnBan,
+} from '../hazards/signs';
 import type { Line } from '../roads/line';
 import type { Leg } from '../roads/path';
 
@@ -8,18 +14,9 @@ const SIGN_TO_JUNCTION_M = 100;
 /** A turn, or a U-turn through a median, is over within this distance. */
 const TURN_M = 40;
 const SLACK_M = 8;
-const TURN_DEG = 35;
-const U_TURN_DEG = 150;
-
-const TURN_BANS: readonly HazardSubtype[] = [
-  'no_left_turn',
-  'no_right_turn',
-  'no_u_turn',
-  'no_straight_on',
-];
 
 export const isTurnBan = (subtype: HazardSubtype): boolean =>
-  TURN_BANS.includes(subtype);
+  TURN_BANS.some(ban => ban === subtype);
 
 /** The ban that the route would break at the junction after a sign, which is `signM` ahead. */
 export function banBrokenBy(
@@ -27,7 +24,7 @@ export function banBrokenBy(
   routeM: number,
   path: readonly Leg[],
   signM: number,
-): HazardSubtype {
+): TurnBan {
   const endOf = (leg: Leg) => leg.startM + leg.arc.line.lengthM;
   const approach = path.find(
     leg =>
@@ -53,7 +50,5 @@ export function banBrokenBy(
       untilM = route.alongM[i]! + TURN_M;
     }
   }
-  if (Math.abs(turned) >= U_TURN_DEG) return 'no_u_turn';
-  if (Math.abs(turned) < TURN_DEG) return 'no_straight_on';
-  return turned < 0 ? 'no_left_turn' : 'no_right_turn';
+  return banOnTurning(turned);
 }

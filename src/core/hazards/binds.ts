@@ -1,6 +1,7 @@
 import type { Vehicle } from '../vehicles/vehicles';
 import type { Hazard, HazardSubtype } from './hazard';
 import { inForce } from './hours';
+import { SIZE_FIELDS } from './signs';
 
 /** QCVN 41:2024 addresses these to motor vehicles; every other sign binds everyone. */
 const MOTOR_VEHICLES_ONLY: readonly HazardSubtype[] = [
@@ -44,9 +45,7 @@ export const binds = (
 ): boolean => concerns(hazard, vehicle) && inForce(hazard.hours, timeMs);
 
 export const isSizeLimit = ({ subtype }: Hazard): boolean =>
-  subtype === 'max_height' ||
-  subtype === 'max_width' ||
-  subtype === 'max_weight';
+  subtype in SIZE_FIELDS;
 
 /** It closes the road beyond it to the vehicles that it binds. */
 export const closesRoad = (hazard: Hazard): boolean =>

@@ -25,6 +25,9 @@ const CORNER_M = 2;
 const CORNER_CUT_M = 12;
 /** Errors have heavier tails than a bell curve: these are Student's t degrees of freedom. */
 const TAILS = 5;
+const ROBUST = 3;
+/** Drift comes and goes, so an offset that stays counts a little more for each second. */
+const STEADY_OFFSET_PER_S = 0.02;
 
 const surprise = (squaredDeviations: number): number =>
   ((TAILS + 1) / 2) * Math.log(1 + squaredDeviations / TAILS);
@@ -97,6 +100,8 @@ export class Estimate {
     const { reachM } = this;
     const expectedM = this.alongM - startM;
     const jitter = motion.jitterM * motion.jitterM;
+    const movingS = motion.speedMps > 0 ? Math.min(motion.elapsedS, 5) : 0;
+    const steadiness = (STEADY_OFFSET_PER_S * movingS) / motion.driftM ** 2;
     let best: Estimate | null = null;
     for (
       let i = line.segmentAt(expectedM - reachM);
@@ -125,6 +130,7 @@ export class Estimate {
         const endM = next.alongM < fromM ? fromM : toM;
         next.observe(1, 0, 0, endM, CORNER_M * CORNER_M);
       }
+      next.cost += steadiness * (next.eastM * uy - next.northM * ux) ** 2;
       if (next.cost < mostCost) {
         best = next;
         mostCost = next.cost;
@@ -151,9 +157,13 @@ export class Estimate {
     const withN = this.an * a + this.en * e + this.nn * n;
     const variance = withA * a + withE * e + withN * n + noise;
     const miss = measured - this.alongM * a - this.eastM * e - this.northM * n;
-    const gainA = withA / variance;
-    const gainE = withE / variance;
-    const gainN = withN / variance;
+    const squaredDeviations = (miss * miss) / variance;
+    // The wilder a measurement, the less it moves the estimate.
+    const weight =
+      Math.min(1, (TAILS + ROBUST) / (TAILS + squaredDeviations)) / variance;
+    const gainA = withA * weight;
+    const gainE = withE * weight;
+    const gainN = withN * weight;
     this.alongM += gainA * miss;
     this.eastM += gainE * miss;
     this.northM += gainN * miss;
@@ -163,6 +173,6 @@ export class Estimate {
     this.ee -= gainE * withE;
     this.en -= gainE * withN;
     this.nn -= gainN * withN;
-    this.cost += surprise((miss * miss) / variance);
+    this.cost += surprise(squaredDeviations);
   }
 }

@@ -18,6 +18,7 @@ export interface Foot {
   bearingDeg: number;
   /** The point is beside the line there, not off the end of a segment. */
   abreast: boolean;
+  onTheRight: boolean;
 }
 
 /** A directed polyline, measured once so that any stretch of it is quick to look up. */
@@ -147,6 +148,7 @@ export class Line {
         offsetM: Math.sqrt(squared),
         bearingDeg,
         abreast: part === reach,
+        onTheRight: x * dy > y * dx,
       };
     }
     return foot;

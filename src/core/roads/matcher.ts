@@ -12,7 +12,12 @@ const HOPELESS = 11;
 /** Being on a road that no guess leads to: a U-turn, an unmapped link, or an earlier mistake. */
 const LEAP = 8;
 const TURN = 2;
+/** For each class that a turn goes down, and each that a road leapt to is below the largest. */
 const LOWER_CLASS = 0.25;
+const MINOR_ROAD = 0.12;
+/** What tells an elevated expressway from the street beneath: few drive over 80 km/h on the street. */
+const STREET_MPS = 22;
+const TOO_FAST_PER_M = 0.03;
 // Drivers do break bans and maps do get them wrong, so these are costs and not walls.
 const ENTER_CLOSED = 2;
 const ENTER_WRONG_WAY = 5;
@@ -98,7 +103,7 @@ class Round {
       { arc, fromM: alongM, previous: null },
       Estimate.around(alongM, this.motion),
       0,
-      cost + entryCost(arc, this.habits) + LOWER_CLASS * rankOf(arc.road),
+      cost + entryCost(arc, this.habits) + MINOR_ROAD * rankOf(arc.road),
     );
   }
 
@@ -116,6 +121,9 @@ class Round {
         ? WRONG_WAY_PER_M
         : CLOSED_PER_M;
       cost += perM * motion.travelledM;
+    }
+    if (motion.speedMps > STREET_MPS && !arc.road.expressway) {
+      cost += TOO_FAST_PER_M * (motion.speedMps - STREET_MPS) * motion.elapsedS;
     }
     let slot = 0;
     while (slot < guesses.length && guesses[slot]!.trail.arc !== arc) slot++;

@@ -11,6 +11,8 @@ export const VERGE_M = 40;
 const DOUBT_M = 3;
 /** Stored positions are rounded, so one this near a centre line is on it. */
 const ON_THE_LINE_M = 1;
+/** Half the width of a wide carriageway. */
+const KERB_M = 7;
 const TIE_M = 0.05;
 /** A camera pole this near a junction watches it. */
 const JUNCTION_CAMERA_M = 30;
@@ -22,13 +24,38 @@ const ROUTE_SLACK_M = 15;
 const nearestOf = (roads: readonly NearArc[]): NearArc =>
   roads.reduce((a, b) => (b.foot.offsetM < a.foot.offsetM ? b : a));
 
-/** Whether a road is as good a home for a hazard as the nearest one. */
-function rivals(hazard: Hazard, foot: Foot, nearestM: number): boolean {
+/** Whether a road keeps its claim to a hazard against another road. */
+function holdsAgainst(hazard: Hazard, own: Foot, other: Foot): boolean {
+  const furtherM = own.offsetM - other.offsetM;
   // A road that ends short of the hazard yields to the piece beside it, and a
   // closure that is mapped on one branch of a fork does not close the other.
-  const sure =
-    !foot.abreast || (nearestM < ON_THE_LINE_M && closesRoad(hazard));
-  return foot.offsetM <= nearestM + (sure ? TIE_M : DOUBT_M);
+  if (!own.abreast || (other.offsetM < ON_THE_LINE_M && closesRoad(hazard))) {
+    return furtherM <= TIE_M;
+  }
+  // Poles stand at the right-hand kerb, which may overhang a road drawn close beside or beneath.
+  const atKerb = own.onTheRight && !other.onTheRight && own.offsetM <= KERB_M;
+  return furtherM <= DOUBT_M || atKerb;
+}
+
+/** Whether no other road has the better claim. */
+function isUncontested(graph: RoadGraph, hazard: Hazard, own: Foot): boolean {
+  const nearer =
+    hazard.bearingDeg === null
+      ? graph.near(hazard, own.offsetM)
+      : graph.running(hazard, own.offsetM, hazard.bearingDeg);
+  return nearer.every(({ foot }) => holdsAgainst(hazard, own, foot));
+}
+
+/** A toll plaza is often drawn as one road for each lane, and its station is on all of them. */
+function isLaneOfPlaza(
+  graph: RoadGraph,
+  toll: Hazard,
+  { arc, foot }: NearArc,
+): boolean {
+  const lanes = graph.running(toll, VERGE_M, foot.bearingDeg);
+  if (!foot.abreast || lanes.length === 0) return false;
+  const { road } = nearestOf(lanes).arc;
+  return road.class === arc.road.class && road.link === arc.road.link;
 }
 
 /** The direction of a one-way road's traffic; null for a two-way road. */
@@ -59,7 +86,7 @@ function roadsAround(graph: RoadGraph, hazard: Hazard): NearArc[] {
   if (near.length === 0) return near;
   const nearest = nearestOf(near);
   const homes = near
-    .filter(({ foot }) => rivals(hazard, foot, nearest.foot.offsetM))
+    .filter(({ foot }) => holdsAgainst(hazard, foot, nearest.foot))
     .concat(otherSides(nearest, near));
   const reachM = hazard.kind === 'camera' ? JUNCTION_CAMERA_M : JUNCTION_M;
   const addArms = ({ end, endNode }: Arc) => {
@@ -84,13 +111,9 @@ export function standsOnArc(
   hazard: Hazard,
   { arc, foot }: NearArc,
 ): boolean {
-  const nearer =
-    hazard.bearingDeg === null
-      ? graph.near(hazard, foot.offsetM)
-      : graph.running(hazard, foot.offsetM, hazard.bearingDeg);
-  if (nearer.every(other => rivals(hazard, foot, other.foot.offsetM))) {
+  if (isUncontested(graph, hazard, foot)) return true;
+  if (hazard.kind === 'toll' && isLaneOfPlaza(graph, hazard, { arc, foot }))
     return true;
-  }
   return (
     hazard.bearingDeg === null &&
     roadsAround(graph, hazard).some(
@@ -109,13 +132,7 @@ export function standsOnRoute(
 ): boolean {
   const spot = route.pointAt(foot.alongM);
   const under = graph.running(spot, ROUTE_SLACK_M, foot.bearingDeg);
-  if (under.length === 0) {
-    const nearer =
-      hazard.bearingDeg === null
-        ? graph.near(hazard, foot.offsetM)
-        : graph.running(hazard, foot.offsetM, hazard.bearingDeg);
-    return nearer.every(other => rivals(hazard, foot, other.foot.offsetM));
-  }
+  if (under.length === 0) return isUncontested(graph, hazard, foot);
   const strays = under.map(road => strayM(road, route, foot.alongM));
   const least = Math.min(...strays);
   return under.some(({ arc }, i) => {

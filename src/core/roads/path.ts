@@ -30,6 +30,9 @@ export type WaysOn = (leg: Leg, approach: Arc | null) => readonly Branch[];
 
 /** A path less likely than this is not followed. */
 const LEAST_BELIEF = 0.03;
+/** Both branches of a fork are followed only where there is little to choose between them. */
+const EVEN_FORK = 0.45;
+const LEAST_FORKING = 0.2;
 /** Ends a path that goes round and round. */
 const MOST_LEGS = 120;
 
@@ -68,7 +71,9 @@ export function pathsFrom(
       if (!main || main.arc === path[0]!.arc) break;
       for (let other = 1; other < branches.length; other++) {
         const fork = branches[other]!;
-        if (belief * fork.share < LEAST_BELIEF) break;
+        if (fork.share < EVEN_FORK * main.share || belief < LEAST_FORKING)
+          break;
+        if (starts.some(start => start.leg.arc === fork.arc)) continue;
         starts.push({
           leg: { arc: fork.arc, startM, belief: belief * fork.share },
           approach,

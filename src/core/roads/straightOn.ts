@@ -6,7 +6,10 @@ import { ROAD_CLASSES, type Road } from './road';
 /** A sharper change of direction at a junction is a turn. */
 const STRAIGHT_DEG = 45;
 /** A road that keeps its name may bend this much at a junction. */
-const BEND_DEG = 100;
+const BEND_DEG = 70;
+const DOUBLING_BACK_DEG = 130;
+/** A roundabout has a straight-on exit only if one lies this nearly opposite. */
+const ACROSS_DEG = 20;
 
 // What makes one way on likelier than another, counted in degrees of turn.
 const SAME_NAME_DEG = 20;
@@ -15,6 +18,11 @@ const LOWER_CLASS_DEG = 12;
 const RAMP_DEG = 25;
 /** Each such step makes a way on e times less likely. */
 const DOUBT_DEG = 10;
+
+/** Where even the likeliest way on veers this much and there is another, it is anyone's guess. */
+const VEER_DEG = 38;
+const VEER_SHARE = 0.45;
+const ACROSS_SHARE = 1;
 
 /** More pieces than any real roundabout has. */
 const RING_ARCS = 40;
@@ -28,6 +36,11 @@ export interface Branch {
 export const sameName = (a: Road, b: Road): boolean =>
   (a.name !== '' && a.name === b.name) || (a.ref !== '' && a.ref === b.ref);
 
+/** Many country roads have no name, and only their class tells them from a lane. */
+const oneRoad = (a: Road, b: Road): boolean =>
+  sameName(a, b) ||
+  (a.name === b.name && a.class === b.class && a.link === b.link);
+
 export const rankOf = (road: Road): number => ROAD_CLASSES.indexOf(road.class);
 
 function reluctanceDeg(from: Arc, to: Arc, turnDeg: number): number {
@@ -35,7 +48,7 @@ function reluctanceDeg(from: Arc, to: Arc, turnDeg: number): number {
     turnDeg +
     LOWER_CLASS_DEG * Math.max(0, rankOf(to.road) - rankOf(from.road)) +
     (to.road.link && !from.road.link ? RAMP_DEG : 0) -
-    (sameName(from.road, to.road) ? SAME_NAME_DEG : 0) -
+    (oneRoad(from.road, to.road) ? SAME_NAME_DEG : 0) -
     (from.edge.wayId === to.edge.wayId ? SAME_WAY_DEG : 0)
   );
 }
@@ -46,18 +59,25 @@ function weigh(from: Arc, exits: readonly Arc[]): Branch[] {
   const branches: Branch[] = [];
   exits.forEach(arc => {
     const turnDeg = angleBetween(endDeg, arc.startDeg);
-    const sameRoad =
-      from.edge.wayId === arc.edge.wayId || sameName(from.road, arc.road);
-    if (turnDeg > (sameRoad ? BEND_DEG : STRAIGHT_DEG)) return;
+    if (turnDeg > (oneRoad(from.road, arc.road) ? BEND_DEG : STRAIGHT_DEG))
+      return;
     const share = Math.exp(-reluctanceDeg(from, arc, turnDeg) / DOUBT_DEG);
     branches.push({ arc, share });
   });
   if (branches.length > 1) branches.sort((a, b) => b.share - a.share);
-  return branches.map(({ arc, share }) => ({
-    arc,
-    share: share / branches[0]!.share,
-  }));
+  const hasChoice =
+    exits.filter(arc => rankOf(arc.road) <= rankOf(from.road) + 2).length > 1;
+  return branches.map(({ arc, share }) => {
+    const veers = hasChoice && angleBetween(endDeg, arc.startDeg) > VEER_DEG;
+    return {
+      arc,
+      share: (share / branches[0]!.share) * (veers ? VEER_SHARE : 1),
+    };
+  });
 }
+
+const isDriveway = (from: Arc, { road }: Arc): boolean =>
+  road.class === 'service' && from.road.class !== 'service';
 
 const roundTheRing = (arc: Arc): Arc | undefined =>
   arc.exits.find(exit => exit.road.roundabout && exit.hasTraffic);
@@ -88,7 +108,9 @@ export class StraightOn {
   from(arc: Arc, approach: Arc | null = null): readonly Branch[] {
     if (arc.road.roundabout && approach) {
       const exit = this.across(approach);
-      if (exit && arc.exits.includes(exit)) return [{ arc: exit, share: 1 }];
+      const next =
+        exit && (arc.exits.includes(exit) ? exit : roundTheRing(arc));
+      if (next) return [{ arc: next, share: next === exit ? ACROSS_SHARE : 1 }];
     }
     let branches = this.branches.get(arc);
     if (!branches) this.branches.set(arc, (branches = this.choose(arc)));
@@ -113,19 +135,26 @@ export class StraightOn {
   }
 
   private choose(from: Arc): Branch[] {
-    const { exits } = from;
-    const only = exits.length === 1 ? exits[0] : roundTheRing(from);
-    if (only?.hasTraffic) return [{ arc: only, share: 1 }];
+    const exits = from.exits.filter(arc => !this.isWrongWay(arc));
+    if (exits.length === 1) return [{ arc: exits[0]!, share: 1 }];
 
-    const withTraffic = exits.filter(arc => !this.isWrongWay(arc));
-    const allowed = withTraffic.filter(arc => this.allows(arc));
+    const allowed = exits.filter(arc => this.allows(arc));
     let branches = weigh(from, allowed);
     // A closed road straight ahead is still where the driver is heading, and its sign matters.
-    if (branches.length === 0 && allowed.length < withTraffic.length) {
-      branches = weigh(from, withTraffic);
+    if (branches.length === 0 && allowed.length < exits.length) {
+      branches = weigh(from, exits);
     }
-    const forced = branches.length === 0 && withTraffic.length === 1;
-    return forced ? [{ arc: withTraffic[0]!, share: 1 }] : branches;
+    if (branches[0] && !isDriveway(from, branches[0].arc)) return branches;
+
+    // A corner is no turn if the only other choices are a driveway or doubling back.
+    const streets = allowed.filter(arc => !isDriveway(from, arc));
+    const onward =
+      streets.length > 1
+        ? streets.filter(
+            arc => angleBetween(from.endDeg, arc.startDeg) < DOUBLING_BACK_DEG,
+          )
+        : streets;
+    return onward.length === 1 ? [{ arc: onward[0]!, share: 1 }] : branches;
   }
 
   /** The exit of a roundabout that best carries on from the road leading onto it. */
@@ -139,7 +168,13 @@ export class StraightOn {
       }
       const exits = ring
         .flatMap(piece => piece.exits)
-        .filter(exit => !exit.road.roundabout && this.allows(exit));
+        .filter(
+          exit =>
+            !exit.road.roundabout &&
+            this.allows(exit) &&
+            exit.road.name === approach.road.name &&
+            angleBetween(approach.endDeg, exit.startDeg) <= ACROSS_DEG,
+        );
       this.ringExits.set(approach, weigh(approach, exits)[0]?.arc);
     }
     return this.ringExits.get(approach);
