@@ -32,7 +32,7 @@ const SIZES_PT: Record<string, number> = {
   waypoint: 24,
   place: 80,
   destination: 88,
-  puck: 60,
+  puck: 72,
   puck_still: 52,
   hoang_sa: 76,
   truong_sa: 76,

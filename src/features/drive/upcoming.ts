@@ -1,16 +1,14 @@
 import type { DriveState, HazardAhead } from '../../core/alerts/types';
 import { isSizeLimit } from '../../core/hazards/binds';
-import { makeHazard, type Hazard } from '../../core/hazards/hazard';
+import { makeHazard } from '../../core/hazards/hazard';
 
 /** `calm` is still far off or needs nothing of the driver; `danger` can cost a fine or a roof. */
 export type Urgency = 'calm' | 'caution' | 'danger';
 
-export interface Upcoming {
-  hazard: Hazard;
+export interface Upcoming extends HazardAhead {
   /** In the steps that are shown, so that a fix that changes no digit changes nothing. */
   distanceM: number;
   urgency: Urgency;
-  sideRoad: boolean;
 }
 
 const MAX_FOLLOWING = 3;
@@ -62,12 +60,11 @@ const isNews = (
   index === all.findIndex(item => item.hazard.subtype === 'monitoring');
 
 function shown(item: HazardAhead): Upcoming {
-  const { hazard, distanceM, sideRoad } = item;
+  const { distanceM } = item;
   const rank = rankOf(item);
   const stepM = distanceM < 1000 ? 10 : 100;
   return {
-    hazard,
-    sideRoad,
+    ...item,
     distanceM: Math.round(distanceM / stepM) * stepM,
     urgency:
       rank > RANKS.sign ? 'danger' : rank === RANKS.sign ? 'caution' : 'calm',

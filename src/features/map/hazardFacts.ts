@@ -31,7 +31,9 @@ const vehiclesText = (bound: readonly VehicleCategory[]): string =>
     return named.length === members.length
       ? [t(`vehicles.classes.${kind}`)]
       : named.map(category => t(`vehicles.${category}.name`));
-  }).join(', ');
+  })
+    .map((name, index) => (index === 0 ? name : name.toLowerCase()))
+    .join(', ');
 
 /** What is known of a hazard, as labelled lines. */
 export function hazardFacts(

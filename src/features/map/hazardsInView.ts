@@ -1,8 +1,9 @@
 import { Grid } from '../../core/geo/grid';
-import { distanceM, type LatLon } from '../../core/geo/point';
-import { binds } from '../../core/hazards/binds';
+import { distanceM, turnDeg, type LatLon } from '../../core/geo/point';
+import { binds, setsLimit } from '../../core/hazards/binds';
 import type { Hazard } from '../../core/hazards/hazard';
 import type { Vehicle } from '../../core/vehicles/vehicles';
+import type { MapCamera } from '../../shared/services/mapView';
 
 /** Each marker is a native view on the phone. */
 const MAX_MARKERS = 150;
@@ -16,6 +17,11 @@ const STREET_RADIUS_M = 3000;
 /** Bounds the cells that one view reads. */
 const MAX_RADIUS_M = 15_000;
 
+/** How far the vehicle may turn before the signs that face it are chosen again. */
+const FACING_SLACK_DEG = 60;
+/** The share of the marked area that the view may cross before it is marked afresh. */
+const REACH_SLACK = 1 / 3;
+
 const WORLD_PT = 256;
 const MARKER_SPACING_PT = 44;
 
@@ -23,21 +29,51 @@ const MARKER_SPACING_PT = 44;
 export interface View {
   centre: LatLon;
   level: number;
+  /** The direction of travel in the driving view; null on a flat map. */
+  facingDeg: number | null;
 }
 
-export const levelOf = (zoom: number): number =>
-  Math.min(STREET_ZOOM, Math.round(zoom));
+export const viewOf = ({
+  centre,
+  zoom,
+  pitchDeg,
+  headingDeg,
+}: MapCamera): View => ({
+  centre,
+  level: Math.min(STREET_ZOOM, Math.round(zoom)),
+  facingDeg: pitchDeg > 0 ? headingDeg : null,
+});
 
 export const radiusAt = (level: number): number =>
   level < REGION_ZOOM
     ? 0
     : Math.min(MAX_RADIUS_M, STREET_RADIUS_M * 2 ** (STREET_ZOOM - level));
 
+/** Whether markers chosen for one view, out to `reachM`, still serve another. */
+export function stillServes(marked: View, reachM: number, now: View): boolean {
+  const sameWay =
+    marked.facingDeg === null || now.facingDeg === null
+      ? marked.facingDeg === now.facingDeg
+      : Math.abs(turnDeg(marked.facingDeg, now.facingDeg)) < FACING_SLACK_DEG;
+  return (
+    sameWay &&
+    marked.level === now.level &&
+    distanceM(marked.centre, now.centre) <= reachM * REACH_SLACK
+  );
+}
+
 function weightOf({ kind, subtype }: Hazard): number {
   if (kind === 'toll') return 3;
   if (kind === 'camera') return subtype === 'monitoring' ? 0 : 2;
   return 1;
 }
+
+/** The other direction's limit stands where ours does, and would be read as ours. */
+const misleads = (hazard: Hazard, facingDeg: number | null): boolean =>
+  setsLimit(hazard) &&
+  facingDeg !== null &&
+  hazard.bearingDeg !== null &&
+  Math.abs(turnDeg(facingDeg, hazard.bearingDeg)) > 180 - FACING_SLACK_DEG;
 
 /** Of hazards that would overlap, keeps the one that matters most. */
 function thinned(hazards: Hazard[], level: number): Hazard[] {
@@ -55,12 +91,14 @@ function thinned(hazards: Hazard[], level: number): Hazard[] {
 /** The hazards to mark for this vehicle, and how far from the centre they are complete. */
 export function hazardsInView(
   candidates: readonly Hazard[],
-  { centre, level }: View,
+  { centre, level, facingDeg }: View,
   vehicle: Vehicle,
 ): { hazards: Hazard[]; reachM: number } {
   // A sign with hours stands there all day, so the map always shows it.
-  const binding = candidates.filter(hazard =>
-    binds({ ...hazard, hours: null }, vehicle, 0),
+  const binding = candidates.filter(
+    hazard =>
+      binds({ ...hazard, hours: null }, vehicle, 0) &&
+      !misleads(hazard, facingDeg),
   );
   const radiusM = radiusAt(level);
   const nearestFirst = thinned(binding, level)

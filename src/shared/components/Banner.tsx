@@ -69,7 +69,12 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', gap: space.sm, paddingVertical: 0 },
+  banner: {
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingVertical: 0,
+    paddingHorizontal: space.gutter,
+  },
   line: { paddingVertical: space.sm },
   // The action sits beside a short text, and wraps under a long one.
   body: {
@@ -80,6 +85,6 @@ const styles = StyleSheet.create({
     columnGap: space.md,
   },
   text: { flexShrink: 1 },
-  action: { justifyContent: 'center', marginVertical: -5 },
-  dismiss: { marginVertical: -5, marginRight: -space.md },
+  action: { justifyContent: 'center', marginTop: -space.sm },
+  dismiss: { marginVertical: -5, marginRight: -space.gutter },
 });

@@ -2,7 +2,7 @@ export const colors = {
   page: '#07111F',
   field: '#101E33',
   card: '#14294A',
-  panel: 'rgba(0, 8, 20, 0.92)',
+  panel: 'rgba(0, 8, 20, 0.96)',
   scrim: 'rgba(0, 4, 10, 0.72)',
   divider: '#22375A',
   /** The outline of a control: 3:1 against page, field and card. */
@@ -62,7 +62,16 @@ export const paint = {
   steel: '#8296B4',
 } as const;
 
-export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
+export const space = {
+  xs: 4,
+  sm: 8,
+  /** Inside the panels over a map, where every point of width counts. */
+  gutter: 12,
+  md: 16,
+  lg: 24,
+  xl: 32,
+  xxl: 48,
+} as const;
 
 export const radius = { tag: 8, card: 16, sheet: 24, pill: 999 } as const;
 

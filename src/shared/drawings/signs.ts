@@ -76,8 +76,8 @@ export const estimatedLimitSign = (kmh: number): string =>
   );
 export const UNKNOWN_LIMIT_SIGN = round(
   paint.steel,
-  white,
-  line('M36 50H64', black, 8),
+  paint.navy,
+  line('M37 50H63', paint.silver, 8),
 );
 
 /** DP.134; with no figure, DP.135. */

@@ -94,8 +94,8 @@ describe('pictures', () => {
 });
 
 describe('the hazards in view', () => {
-  const idsAt = (level, hazards, vehicle = car) =>
-    hazardsInView(hazards, { centre, level }, vehicle).hazards.map(
+  const idsAt = (level, hazards, vehicle = car, facingDeg = null) =>
+    hazardsInView(hazards, { centre, level, facingDeg }, vehicle).hazards.map(
       ({ id }) => id,
     );
 
@@ -113,6 +113,16 @@ describe('the hazards in view', () => {
     expect(idsAt(15, hazards, truck)).toEqual(['bridge', 'turn']);
     expect(idsAt(15, hazards, car)).toEqual(['turn']);
     expect(idsAt(15, hazards, vehicleOf('motorbike'))).toEqual([]);
+  });
+
+  test('leave out the other direction’s town sign while driving', () => {
+    const hazards = [
+      hazard({ id: 'entry', kind: 'zone_entry', bearingDeg: 90 }),
+      hazard({ id: 'exit', kind: 'zone_exit', bearingDeg: 270 }),
+    ];
+
+    expect(idsAt(15, hazards, car, 100)).toEqual(['entry']);
+    expect(idsAt(15, hazards)).toEqual(['entry', 'exit']);
   });
 
   test('thin out to what matters most as the map zooms out', () => {
@@ -134,7 +144,11 @@ describe('the hazards in view', () => {
         ...travel(centre, i / 2, i * 37),
       }),
     );
-    const { hazards, reachM } = hazardsInView(city, { centre, level: 15 }, car);
+    const { hazards, reachM } = hazardsInView(
+      city,
+      { centre, level: 15, facingDeg: null },
+      car,
+    );
 
     expect(hazards).toHaveLength(150);
     expect(city.filter(each => distanceM(centre, each) < reachM)).toHaveLength(
@@ -159,7 +173,7 @@ describe('details', () => {
     );
 
     expect(facts.map(({ value }) => value)).toEqual([
-      'Ô tô, Xe tải nặng',
+      'Ô tô, xe tải nặng',
       'Bắc',
       'Dữ liệu khảo sát',
     ]);

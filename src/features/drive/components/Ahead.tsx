@@ -11,8 +11,16 @@ export function CurrentAlert() {
   return alert && <AlertCard {...alert} />;
 }
 
-export function ThingsAhead() {
-  const items = useDrive(useDeep(({ state }) => upcoming(state).following));
+/** On a crowded screen, what has not alerted yet makes way for the card. */
+export function ThingsAhead({ crowded }: { crowded?: boolean }) {
+  const items = useDrive(
+    useDeep(({ state }) => {
+      const { alert, following } = upcoming(state);
+      return crowded && alert
+        ? following.filter(item => item.alerted)
+        : following;
+    }),
+  );
   if (items.length === 0) return null;
   return (
     <View testID="ahead" style={styles.pills}>

@@ -53,7 +53,7 @@ export const AlertCard = memo(function AlertCardView({
           </Text>
           <Text
             variant={compact ? 'strong' : 'heading'}
-            numberOfLines={2}
+            numberOfLines={compact && hazard.kind === 'toll' ? 1 : 2}
             style={styles.title}
           >
             {title}
@@ -83,12 +83,10 @@ export const AlertCard = memo(function AlertCardView({
   );
 });
 
-const GUTTER = space.sm + space.xs;
-
 const styles = StyleSheet.create({
   card: {
-    gap: space.sm,
-    paddingHorizontal: GUTTER,
+    gap: space.xs,
+    paddingHorizontal: space.gutter,
     borderRadius: radius.sheet,
   },
   calm: {},
@@ -97,12 +95,11 @@ const styles = StyleSheet.create({
     borderColor: colors.dangerText,
     backgroundColor: colors.dangerPanel,
   },
-  main: { flexDirection: 'row', alignItems: 'center', gap: GUTTER },
+  main: { flexDirection: 'row', alignItems: 'center', gap: space.gutter },
   texts: { flex: 1, paddingBottom: space.xs },
   title: { marginTop: -space.xs },
   detail: {
-    paddingTop: space.sm,
-    paddingHorizontal: space.xs,
+    paddingTop: space.xs,
     borderTopWidth: 1,
     borderColor: colors.divider,
   },

@@ -5,12 +5,14 @@ import { RoundButton } from '../../../shared/components/RoundButton';
 import { Text } from '../../../shared/components/Text';
 import { stopDrive } from '../../../store/drive/session';
 import { useDrive } from '../../../store/drive/state';
+import { useScreenShape } from '../hooks/useScreenShape';
 import { BottomBar } from './BottomBar';
 
 /** The road under the vehicle, between Settings and the end of the drive. */
 export function DriveBar() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { compact } = useScreenShape();
   const name = useDrive(({ state: { road } }) => road?.name || road?.ref);
   const populated = useDrive(({ state }) => state.populated);
   return (
@@ -22,8 +24,12 @@ export function DriveBar() {
         onPress={() => navigation.navigate('Settings')}
       />
       <View accessible style={styles.road}>
-        <Text variant="heading" centered numberOfLines={populated ? 1 : 2}>
-          {name || t('map.driving')}
+        <Text
+          variant={compact ? 'strong' : 'heading'}
+          centered
+          numberOfLines={populated ? 1 : 2}
+        >
+          {name || t('map.unnamedRoad')}
         </Text>
         {populated && (
           <Text color="secondary" centered numberOfLines={1}>

@@ -5,16 +5,16 @@ import { MaxTextScale } from '../../../shared/components/Text';
 import { sizes, space } from '../../../shared/constants/theme';
 import { useHeight } from '../../../shared/hooks/useHeight';
 import type { MapViewProps } from '../../../shared/services/mapView';
+import { CREDIT_HEIGHT, MapCredit } from '../../map/components/MapCredit';
 import { useScreenShape } from '../hooks/useScreenShape';
 import { CurrentAlert, ThingsAhead } from './Ahead';
-import { Gauge } from './Gauge';
+import { Gauge, GAUGE_HEIGHTS } from './Gauge';
 import { Notices } from './Notices';
-import { SPEED_DISC_SIZE } from './SpeedDisc';
 
 /** The text here is large already, and nothing can scroll. */
 const MAX_TEXT_SCALE = 1.2;
 /** How far above the lower panels the vehicle rides, as a share of the height. */
-const PUCK_LIFT = { portrait: 0.09, landscape: 0.2 };
+const PUCK_LIFT = { portrait: 0.07, landscape: 0.2 };
 const SIDE_COLUMN = { share: 0.46, maxWidth: 360 };
 const GAP = space.sm;
 
@@ -43,16 +43,18 @@ export function DrivingLayout({
   const [topHeight, measureTop] = useHeight();
   const [footerHeight, measureFooter] = useHeight();
 
-  const gauge = scene !== 'country' && <Gauge />;
-  const footGap = { paddingBottom: Math.max(insets.bottom, GAP) };
+  const gaugeHeight = GAUGE_HEIGHTS[compact ? 'compact' : 'roomy'];
+  const gauge = scene !== 'country' && <Gauge height={gaugeHeight} />;
+  const footGap = {
+    paddingBottom: Math.max(insets.bottom, CREDIT_HEIGHT + space.xs),
+  };
   const sideWidth = Math.min(
     SIDE_COLUMN.maxWidth,
     (width - insets.left - insets.right) * SIDE_COLUMN.share,
   );
   const left = insets.left + (landscape ? sideWidth : 0);
-  const right = insets.right + (landscape ? sizes.touch + GAP : 0);
-  const bottom =
-    footerHeight + (gauge && !landscape ? SPEED_DISC_SIZE + GAP : 0);
+  const right = insets.right + (landscape ? 2 * sizes.touch : 0);
+  const bottom = footerHeight + (gauge && !landscape ? gaugeHeight + GAP : 0);
   const lift = height * PUCK_LIFT[landscape ? 'landscape' : 'portrait'];
   const top = {
     country: insets.top + topHeight,
@@ -79,9 +81,18 @@ export function DrivingLayout({
           ]}
         >
           {landscape && (
-            <View style={[styles.side, footGap, { width: sideWidth }]}>
+            <View
+              style={[
+                styles.side,
+                {
+                  width: sideWidth,
+                  paddingBottom: Math.max(insets.bottom, GAP),
+                },
+              ]}
+            >
               {header}
               <CurrentAlert />
+              {!header && <ThingsAhead />}
               <View style={styles.sideGauge}>{gauge}</View>
             </View>
           )}
@@ -89,18 +100,15 @@ export function DrivingLayout({
             <View style={styles.top} onLayout={measureTop}>
               {!landscape && header}
               {!landscape && <CurrentAlert />}
-              <ThingsAhead />
+              {(!landscape || !!header) && (
+                <ThingsAhead crowded={compact && !!header} />
+              )}
               <Notices />
             </View>
             <View style={styles.middle}>
               {!landscape && gauge}
               {!sheet && (
-                <View
-                  style={[
-                    styles.buttons,
-                    compact && !landscape && styles.buttonRow,
-                  ]}
-                >
+                <View style={[styles.buttons, compact && styles.buttonRow]}>
                   {buttons}
                 </View>
               )}
@@ -108,6 +116,10 @@ export function DrivingLayout({
             {sheet || (
               <View style={[styles.footer, footGap]} onLayout={measureFooter}>
                 {footer}
+                <MapCredit
+                  right={space.xl}
+                  bottom={footGap.paddingBottom - CREDIT_HEIGHT - 2}
+                />
               </View>
             )}
           </View>
@@ -130,6 +142,8 @@ const styles = StyleSheet.create({
   main: { pointerEvents: 'box-none', flex: 1 },
   top: {
     pointerEvents: 'box-none',
+    // However much there is to say, the footer stays on the screen.
+    flexShrink: 1,
     gap: 6,
     paddingTop: GAP,
     paddingHorizontal: GAP,

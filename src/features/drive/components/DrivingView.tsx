@@ -77,6 +77,7 @@ export function DrivingView({
           <AppMap
             ref={map}
             hazards
+            credit={false}
             padding={padding}
             onGesture={release}
             onHazardPress={setOpened}

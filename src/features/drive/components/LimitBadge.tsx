@@ -16,7 +16,7 @@ import {
 import { useDrive } from '../../../store/drive/state';
 
 /** The limit in force. An estimate never passes for a posted sign. */
-export function LimitBadge() {
+export function LimitBadge({ size }: { size: number }) {
   const { t } = useTranslation();
   const kmh = useDrive(({ state }) => state.limit?.kmh);
   const estimated = useDrive(({ state }) => state.limit?.source === 'estimate');
@@ -32,10 +32,10 @@ export function LimitBadge() {
       role="img"
       aria-label={label}
       testID="limit"
-      style={styles.badge}
+      style={[styles.badge, { width: size }]}
     >
       <View style={styles.sign}>
-        <Drawing svg={sign} width={64} />
+        <Drawing svg={sign} width={size} />
       </View>
       {estimated && (
         <Text variant="strong" allowFontScaling={false} style={styles.tag}>
@@ -47,10 +47,13 @@ export function LimitBadge() {
 }
 
 const styles = StyleSheet.create({
-  badge: { width: 76, alignItems: 'center', gap: 2 },
+  badge: { alignItems: 'flex-start' },
   sign: { borderRadius: radius.pill, boxShadow: shadows.panel },
   tag: {
-    paddingHorizontal: space.xs,
+    // Wider than the sign, and clear of the round disc beside it.
+    width: 76,
+    marginLeft: -space.sm,
+    textAlign: 'center',
     borderRadius: radius.tag,
     backgroundColor: colors.panel,
   },

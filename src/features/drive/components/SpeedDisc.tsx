@@ -6,7 +6,8 @@ import { Text } from '../../../shared/components/Text';
 import { colors, radius, shadows } from '../../../shared/constants/theme';
 import { useDrive } from '../../../store/drive/state';
 
-export const SPEED_DISC_SIZE = 88;
+/** The figure's size, as a share of the disc's. */
+const FIGURE_SHARE = 0.39;
 
 function reading({ gps, speedKmh, limit, speeding }: DriveState) {
   if (gps === 'waiting' || gps === 'lost')
@@ -17,7 +18,7 @@ function reading({ gps, speedKmh, limit, speeding }: DriveState) {
   return { kmh, pace: kmh > limit.kmh ? 'over' : 'within' } as const;
 }
 
-export function SpeedDisc() {
+export function SpeedDisc({ size }: { size: number }) {
   const { t } = useTranslation();
   const { kmh, pace } = useDrive(useShallow(({ state }) => reading(state)));
   const label =
@@ -32,9 +33,13 @@ export function SpeedDisc() {
       role="img"
       aria-label={label}
       testID="speed"
-      style={[styles.disc, styles[pace]]}
+      style={[styles.disc, styles[pace], { width: size, height: size }]}
     >
-      <Text variant="display" allowFontScaling={false} style={styles.figure}>
+      <Text
+        variant="display"
+        allowFontScaling={false}
+        style={[styles.figure, { fontSize: size * FIGURE_SHARE }]}
+      >
         {kmh ?? '–'}
       </Text>
       <Text
@@ -50,8 +55,6 @@ export function SpeedDisc() {
 
 const styles = StyleSheet.create({
   disc: {
-    width: SPEED_DISC_SIZE,
-    height: SPEED_DISC_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
@@ -64,5 +67,5 @@ const styles = StyleSheet.create({
   over: { borderColor: colors.caution },
   speeding: { borderColor: colors.danger, backgroundColor: colors.dangerFill },
   // Digits have no diacritics, so they can sit closer to the unit than a line would.
-  figure: { marginBottom: -9 },
+  figure: { marginTop: -4, marginBottom: -9 },
 });

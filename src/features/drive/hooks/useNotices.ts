@@ -119,8 +119,8 @@ export function useNotices(): BannerProps[] {
   const rest = [useUnsavedNotice(), useAdvice()].filter(
     notice => notice !== null,
   );
-  const alerting = useDrive(({ state }) =>
-    state.ahead.some(item => item.alerted),
+  const alerting = useDrive(
+    ({ state, underWay }) => underWay && state.ahead.some(item => item.alerted),
   );
   return faults.length > 0 || alerting ? faults : rest.slice(0, 1);
 }

@@ -6,13 +6,10 @@ import {
   useRef,
   useState,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Hazard } from '../../../core/hazards/hazard';
 import { hazardTitle } from '../../../i18n/hazardText';
-import { Text } from '../../../shared/components/Text';
-import { colors, radius, space } from '../../../shared/constants/theme';
+import { space } from '../../../shared/constants/theme';
 import { markerIconOf } from '../../../shared/drawings/markers';
 import { services } from '../../../shared/services';
 import type { MapHandle, MapViewProps } from '../../../shared/services/mapView';
@@ -22,6 +19,8 @@ import { cameraOver } from '../camera';
 import { ARCHIPELAGOS, COUNTRY_CAMERA } from '../country';
 import { useNearbyHazards } from '../hooks/useNearbyHazards';
 import { useNight } from '../hooks/useNight';
+import { MapCredit } from './MapCredit';
+import { MapStatusBar } from './MapStatusBar';
 
 interface Props extends Partial<
   Omit<MapViewProps, 'layer' | 'night' | 'onSettle'>
@@ -32,6 +31,8 @@ interface Props extends Partial<
   puck?: boolean;
   /** The map sits inside a page, not under the status bar. */
   inset?: boolean;
+  /** False where the screen places `MapCredit` itself. */
+  credit?: boolean;
   onHazardPress?(hazard: Hazard): void;
 }
 
@@ -53,14 +54,13 @@ export const AppMap = memo(function AppMapView({
   hazards: withHazards = false,
   puck,
   inset,
+  credit = true,
   onHazardPress,
   onMarkerPress,
   ...events
 }: Props) {
-  const { t } = useTranslation();
   const { MapView } = services();
   const map = useRef<MapHandle>(null);
-  const statusBarHeight = useSafeAreaInsets().top;
   const layer = useSettings(settings => settings.mapLayer);
   const night = useNight();
   const vehicle = useVehicle();
@@ -126,41 +126,13 @@ export const AppMap = memo(function AppMapView({
         onSettle={lookAt}
         {...events}
       />
-      {!inset && (
-        <View style={[styles.statusBar, { height: statusBarHeight }]} />
+      {!inset && !night && layer === 'standard' && <MapStatusBar />}
+      {credit && (
+        <MapCredit
+          right={padding.right + space.sm}
+          bottom={padding.bottom + space.xs}
+        />
       )}
-      <Text
-        variant="small"
-        allowFontScaling={false}
-        style={[
-          styles.credit,
-          { right: padding.right, bottom: padding.bottom },
-        ]}
-      >
-        {t('map.credit')}
-      </Text>
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  // Keeps the light status bar legible over a day map.
-  statusBar: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    backgroundColor: colors.scrim,
-  },
-  credit: {
-    position: 'absolute',
-    pointerEvents: 'none',
-    marginHorizontal: space.sm,
-    marginVertical: space.xs,
-    paddingHorizontal: space.xs,
-    borderRadius: radius.tag / 2,
-    backgroundColor: colors.scrim,
-    fontSize: 10,
-    lineHeight: 15,
-  },
 });

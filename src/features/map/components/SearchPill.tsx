@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingLeft: space.sm + space.xs,
+    paddingLeft: space.gutter,
   },
   prompt: { flex: 1 },
 });

@@ -6,10 +6,13 @@ import type { Hazard } from '../../../core/hazards/hazard';
 import type { MapCamera } from '../../../shared/services/mapView';
 import { onCellsChanged, readHazardCell } from '../../../store/roadData';
 import { useVehicle } from '../../../store/settings';
-import { hazardsInView, levelOf, radiusAt, type View } from '../hazardsInView';
-
-/** The share of the marked area that the view may cross before it is marked afresh. */
-const SLACK = 1 / 3;
+import {
+  hazardsInView,
+  radiusAt,
+  stillServes,
+  viewOf,
+  type View,
+} from '../hazardsInView';
 
 async function readAround({ centre, level }: View): Promise<Hazard[]> {
   const cells = HAZARD_GRID.cellsIn(boundsAround(centre, radiusAt(level)));
@@ -24,7 +27,8 @@ export function useNearbyHazards(first: MapCamera, enabled: boolean) {
   const vehicle = useVehicle();
   const [hazards, setHazards] = useState<readonly Hazard[]>([]);
   const marked = useRef({
-    view: { centre: first.centre, level: levelOf(first.zoom) },
+    camera: first,
+    view: viewOf(first),
     reachM: 0,
     hazards,
     loads: 0,
@@ -48,12 +52,11 @@ export function useNearbyHazards(first: MapCamera, enabled: boolean) {
   }, [enabled, load]);
 
   const lookAt = useCallback(
-    ({ centre = marked.view.centre, zoom }: Partial<MapCamera>) => {
-      const level = zoom === undefined ? marked.view.level : levelOf(zoom);
-      const strayed =
-        distanceM(marked.view.centre, centre) > marked.reachM * SLACK;
-      if (!enabled || (level === marked.view.level && !strayed)) return;
-      marked.view = { centre, level };
+    (change: Partial<MapCamera>) => {
+      marked.camera = { ...marked.camera, ...change };
+      const view = viewOf(marked.camera);
+      if (!enabled || stillServes(marked.view, marked.reachM, view)) return;
+      marked.view = view;
       load();
     },
     [enabled, load, marked],

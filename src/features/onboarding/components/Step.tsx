@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../shared/components/Button';
 import { Page } from '../../../shared/components/Page';
 import { Text } from '../../../shared/components/Text';
 import { colors, radius, space } from '../../../shared/constants/theme';
@@ -11,11 +12,12 @@ export const STEPS = ['vehicle', 'location', 'background'] as const;
 interface Props {
   name: (typeof STEPS)[number];
   onBack(): void;
+  onSkip?(): void;
   footer: ReactNode;
   children: ReactNode;
 }
 
-export function Step({ name, onBack, footer, children }: Props) {
+export function Step({ name, onBack, onSkip, footer, children }: Props) {
   const { t } = useTranslation();
   useBackButton(onBack);
   const reached = STEPS.indexOf(name);
@@ -38,7 +40,22 @@ export function Step({ name, onBack, footer, children }: Props) {
     </View>
   );
   return (
-    <Page key={name} title={progress} onBack={onBack} footer={footer}>
+    <Page
+      key={name}
+      title={progress}
+      onBack={onBack}
+      action={
+        onSkip && (
+          <Button
+            kind="plain"
+            label={t('onboarding.later')}
+            onPress={onSkip}
+            style={styles.skip}
+          />
+        )
+      }
+      footer={footer}
+    >
       <View style={styles.intro}>
         <Text role="heading" variant="title">
           {t(`onboarding.${name}.title`)}
@@ -59,5 +76,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.divider,
   },
   reached: { backgroundColor: colors.accent },
+  skip: { marginRight: -space.md },
   intro: { gap: space.sm },
 });

@@ -21,7 +21,8 @@ const MIN_PICTURE = 140;
 export function Welcome({ onStart }: { onStart(): void }) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const picture = Math.min(width, sizes.column, height - WORDS_HEIGHT);
+  const fullSize = Math.min(width, sizes.column) - 2 * space.md;
+  const picture = Math.min(fullSize, height - WORDS_HEIGHT);
   return (
     <SafeAreaView style={styles.page}>
       <View style={styles.column}>
@@ -38,7 +39,10 @@ export function Welcome({ onStart }: { onStart(): void }) {
               <Drawing svg={ROAD_AHEAD} width={picture} />
             )}
           </View>
-          <Text role="heading" variant={picture < width ? 'title' : 'display'}>
+          <Text
+            role="heading"
+            variant={picture < fullSize ? 'title' : 'display'}
+          >
             {t('onboarding.welcome.title')}
           </Text>
           <Text color="secondary">{t('onboarding.welcome.text')}</Text>

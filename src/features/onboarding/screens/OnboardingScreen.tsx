@@ -48,19 +48,13 @@ export function OnboardingScreen() {
         <Step
           name="location"
           onBack={back}
+          onSkip={next}
           footer={
-            <>
-              <Button
-                icon="crosshairs-gps"
-                label={t('onboarding.location.allow')}
-                onPress={() => requestPermission('location').finally(next)}
-              />
-              <Button
-                kind="plain"
-                label={t('onboarding.later')}
-                onPress={next}
-              />
-            </>
+            <Button
+              icon="crosshairs-gps"
+              label={t('onboarding.location.allow')}
+              onPress={() => requestPermission('location').finally(next)}
+            />
           }
         >
           <WhatLeaves />

@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     paddingHorizontal: space.xs,
-    paddingVertical: space.sm + space.xs,
+    paddingVertical: space.gutter,
     borderRadius: radius.card,
     borderWidth: sizes.edge,
     borderColor: colors.field,
