@@ -189,6 +189,8 @@ export function readWay(tags: Tags): WayRules | null {
   return known.get(key)!;
 }
 
+export const ALLEY_NAME = /^(hẻm|ngõ|ngách|kiệt) /i;
+
 export const nameOf = (tags: Tags): string =>
   (tags['name:vi'] ?? tags.name ?? '').trim().normalize();
 

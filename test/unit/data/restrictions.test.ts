@@ -154,6 +154,13 @@ describe('restrictions on ways', () => {
     },
   );
 
+  test('nor do car lanes whose side lane is not mapped', async () => {
+    const map = new Sketch()
+      .way('0,0 100,0', { oneway })
+      .way('100,0 400,0', { oneway, motorcycle: 'no' });
+    expect(await map.hazards()).toEqual([]);
+  });
+
   test('an alley too narrow for cars has no sign', async () => {
     const map = new Sketch()
       .way('0,0 100,0')

@@ -1,22 +1,17 @@
 import type { Hazard } from '../../../src/core/hazards/hazard';
 import type { RoadClass } from '../../../src/core/roads/road';
-import {
-  vehicleOf,
-  type VehicleCategory,
-} from '../../../src/core/vehicles/vehicles';
+import type { VehicleCategory } from '../../../src/core/vehicles/vehicles';
 import { withProgress } from '../../cli/progress';
 import type { Ban } from '../../osm/restrictions';
-import { isAtLeast, type Passage } from '../../osm/roadTags';
+import { ALLEY_NAME, isAtLeast, type Passage } from '../../osm/roadTags';
 import { Arm } from '../roads/arm';
 import type { Network, Way } from '../roads/network';
-import { indexLanes, type ServedBeside } from './laneBeside';
+import { Lanes } from './lanes';
 import { banSign, osmHazard, sizeSign, type Meaning } from './osmHazard';
 import { carriesMotorTraffic } from './passes';
 
 /** Far enough in to belong to this road and not to the junction. */
 const SIGN_INSIDE_M = 10;
-
-const ALLEY_NAME = /^(hẻm|ngõ|ngách|kiệt)\s/i;
 
 /** Thousands of alleys are tagged as closed to cars because no car fits. None has a sign. */
 const isAlley = ({ name, rules: { road } }: Way): boolean =>
@@ -92,35 +87,17 @@ function entryBanBegins(arm: Arm, others: Arm[], ban: Ban) {
   });
 }
 
-/** Whether an entry ban may only be sorting cars and motorbikes into their lanes. */
-function mayBeLaneRule(arm: Arm, { categories, hours }: Ban): boolean {
-  if (arm.way.rules.road.expressway) return false;
-  const barsCars = categories.includes('car_under9');
-  const barsRiders = categories.some(c => vehicleOf(c).class === 'motorcycle');
-  if (hours === null) return barsCars || barsRiders;
-  // Some car lanes take motorbikes in the rush hour.
-  return barsRiders && !barsCars && arm.outbound.open.includes('car_under9');
-}
-
-function banSigns(
-  arm: Arm,
-  others: Arm[],
-  servedBeside: ServedBeside,
-): Meaning[] {
-  return arm.outbound.bans.flatMap(ban => {
-    const entry = ban.subtype === 'no_entry';
-    const bound = (entry ? entryBanBegins : overtakingBanBegins)(
-      arm,
-      others,
-      ban,
-    );
-    const served =
-      entry && bound.length > 0 && mayBeLaneRule(arm, ban)
-        ? servedBeside(arm)
-        : [];
-    const warned = bound.filter(category => !served.includes(category));
-    return warned.length > 0 ? banSign(ban.subtype, warned, ban.hours) : [];
+function signsOn(arm: Arm, others: Arm[], lanes: Lanes): Meaning[] {
+  const banSigns = arm.outbound.bans.flatMap(ban => {
+    const bound =
+      ban.subtype === 'no_entry'
+        ? entryBanBegins(arm, others, ban).filter(
+            category => !lanes.carriesOnBeside(arm, others, ban, category),
+          )
+        : overtakingBanBegins(arm, others, ban);
+    return bound.length > 0 ? banSign(ban.subtype, bound, ban.hours) : [];
   });
+  return [...sizeSigns(arm, others), ...banSigns];
 }
 
 const isRestricted = (passage: Passage): boolean =>
@@ -133,19 +110,15 @@ export function findWayRestrictions(network: Network): Hazard[] {
     ({ rules }) => isRestricted(rules.forward) || isRestricted(rules.backward),
   );
   if (restricted.length === 0) return hazards;
-  const servedBeside = indexLanes(network);
+  const lanes = new Lanes(network);
   for (const { first, last } of withProgress('Placing signs', restricted)) {
     for (let vertex = first; vertex <= last; vertex++) {
-      if (vertex > first && vertex < last && !network.isShared(vertex))
-        continue;
+      const inside = vertex > first && vertex < last;
+      if (inside && !network.isShared(vertex)) continue;
       const arms = Arm.allAt(network, network.verticesWith(vertex));
       for (const arm of arms.filter(one => one.vertex === vertex)) {
         const others = arms.filter(other => other !== arm);
-        const signs = [
-          ...sizeSigns(arm, others),
-          ...banSigns(arm, others, servedBeside),
-        ];
-        for (const sign of signs) {
+        for (const sign of signsOn(arm, others, lanes)) {
           const place = arm.poseAt(SIGN_INSIDE_M);
           hazards.push(osmHazard(`${arm.key}/way`, place, sign));
         }
