@@ -20,11 +20,15 @@ run(
     .option('--survey <csv...>', 'survey sheets to publish with it')
     .option('--port <number>', 'the port to serve on', parsePort, 5173)
     .action(async (options: PreviewOptions) => {
-      const { url, logFile, stop } = await startPreview(options);
-      for (const signal of ['SIGINT', 'SIGTERM']) {
-        process.on(signal, () => stop().then(() => process.exit()));
+      let stop = async () => {};
+      for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+        process.on(signal, () => stop().finally(() => process.exit()));
       }
-      console.log(`\nVững Lái is at ${url}`);
-      console.error(`The emulators log to ${logFile}. Ctrl-C ends all of it.`);
+      const preview = await startPreview(options);
+      stop = preview.stop;
+      console.log(`\nVững Lái is at ${preview.url}`);
+      console.error(
+        `The emulators log to ${preview.logFile}. Ctrl-C ends all of it.`,
+      );
     }),
 );

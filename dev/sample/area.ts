@@ -31,6 +31,9 @@ export const street = (
   tags: Tags = {},
 ): Street => ({ line, tags: { highway, ...(name && { name }), ...tags } });
 
+export const atGroundLevel = ({ tags }: Street) =>
+  !tags.layer && !String(tags.highway).startsWith('motorway');
+
 export const place = (name: string, at: Point, tags: Tags): TaggedPoint => ({
   at,
   tags: { name, ...tags },

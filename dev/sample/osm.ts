@@ -1,4 +1,4 @@
-import type { Area, Street, Tags } from './area';
+import { atGroundLevel, type Area, type Street, type Tags } from './area';
 import { between, latLon, segments, type Line, type Point } from './geometry';
 
 /** About a centimetre, in degrees: what rounding may leave between a point and its line. */
@@ -11,9 +11,6 @@ const span = (a: Point, b: Point) => Math.hypot(b[0] - a[0], b[1] - a[1]);
 const liesOn = (point: Point, a: Point, b: Point) =>
   Math.abs(cross(a, b, point)) < TOUCH_DEG * span(a, b) &&
   Math.max(span(a, point), span(b, point)) < span(a, b);
-
-const atGroundLevel = ({ tags }: Street) =>
-  !tags.layer && !String(tags.highway).startsWith('motorway');
 
 function crossings(streets: Street[]): Point[] {
   const all = streets

@@ -181,4 +181,11 @@ const survey = [
   surveyed('sign', 'max_width', facing(NORTH_WEST, -1400, 790), { restrictWidthM: 2.2 }),
 ];
 
-export const saigon: Area = { streets, points, survey };
+export const saigon: Area = {
+  streets: streets.map(({ line, tags }) => ({
+    line,
+    tags: { ...tags, 'maxspeed:type': 'VN:urban' },
+  })),
+  points,
+  survey,
+};

@@ -1,6 +1,14 @@
 import type { Feature, FeatureCollection, Geometry } from 'geojson';
-import type { Area } from './area';
-import { curve, frame, km, parallel, post, type Line } from './geometry';
+import { atGroundLevel, type Area, type Street } from './area';
+import {
+  curve,
+  frame,
+  km,
+  lengthM,
+  parallel,
+  post,
+  type Line,
+} from './geometry';
 import { hillside, NATIONAL_ROAD } from './nationalRoad';
 import { CANAL_STREET, grid } from './saigon';
 import { peninsula } from './vungTau';
@@ -12,7 +20,7 @@ const feature = (geometry: Geometry, properties: object): Feature => ({
 });
 const river = (widthM: number, coordinates: Line) =>
   feature({ type: 'LineString', coordinates }, { kind: 'river', widthM });
-const patch = (kind: 'sea' | 'park', ring: Line) =>
+const patch = (kind: 'sea' | 'park' | 'house', ring: Line) =>
   feature({ type: 'Polygon', coordinates: [[...ring, ring[0]!]] }, { kind });
 const block = (a: number, b: number, c: number, d: number) =>
   patch('park', [grid(a, b), grid(c, b), grid(c, d), grid(a, d)]);
@@ -49,11 +57,34 @@ const LANDSCAPE = [
   patch('park', curve(peninsula(800, 0), peninsula(800, -600), peninsula(1800, -500), peninsula(1900, 500), peninsula(800, 600), peninsula(800, 0))),
 ];
 
-/** Water, parks and names for the preview's map. Road data has no place for them. */
-export const sceneryOf = ({ points }: Area): FeatureCollection => ({
+const PLOT_M = 38;
+/** Longer roads run through open country. */
+const LONGEST_STREET_M = 7000;
+
+/** A row of houses down each side. Parks, water and cross streets are drawn over them. */
+function housesAlong({ line }: Street): Feature[] {
+  const streetM = lengthM(line);
+  const plots = streetM > LONGEST_STREET_M ? 0 : Math.floor(streetM / PLOT_M);
+  return Array.from({ length: 2 * plots }, (_, house) => {
+    const plot = frame(post(line, Math.floor(house / 2) * PLOT_M));
+    const side = house % 2 ? 1 : -1;
+    const width = 22 + ((house * 7) % 13);
+    const back = side * (34 + ((house * 11) % 23));
+    return patch('house', [
+      plot(0, 0),
+      plot(width, 0),
+      plot(width, back),
+      plot(0, back),
+    ]);
+  });
+}
+
+/** Water, parks, houses and names for the preview's map. Road data has no place for them. */
+export const sceneryOf = ({ streets, points }: Area): FeatureCollection => ({
   type: 'FeatureCollection',
   features: [
     ...LANDSCAPE,
+    ...streets.filter(atGroundLevel).flatMap(housesAlong),
     ...points
       .filter(({ tags }) => tags.name && !tags.barrier)
       .map(({ at, tags }) =>

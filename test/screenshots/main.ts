@@ -43,6 +43,7 @@ const stageOf = (
       ...options,
       viewport,
       deviceScaleFactor: 2,
+      tiles: true,
     });
     await device.page.evaluate(() =>
       window.preview.display.setState({ framed: true }),

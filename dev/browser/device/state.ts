@@ -13,6 +13,8 @@ interface Device {
   voice: boolean;
   /** Off, sounds are only logged. */
   aloud: boolean;
+  /** Off, the map is blank beneath its markers and routes, as when its provider fails. */
+  tiles: boolean;
 }
 
 /** The phone's own settings, which outlast a restart of the app. */
@@ -29,6 +31,7 @@ export const useDevice = create<Device>()(
       },
       voice: true,
       aloud: true,
+      tiles: true,
     }),
     { name: 'preview.device', version: 1 },
   ),

@@ -7,10 +7,11 @@ import {
   useState,
 } from 'react';
 import type { MapViewProps } from '../../../src/shared/services/mapView';
-import { useDisplay } from '../device/state';
+import { useDevice, useDisplay } from '../device/state';
 import { cameraOptions, handleOf, ZOOM_OFFSET } from './handle';
 import { MarkerButton } from './markers';
-import { mapStyle, PALETTES, ROUTE_LAYER } from './style';
+import { PALETTES } from './palettes';
+import { mapStyle, ROUTE_LAYER } from './style';
 
 const LONG_PRESS_MS = 600;
 const FINGER_PX = 12;
@@ -59,6 +60,7 @@ export function MapView(props: MapViewProps) {
   const { top, right, bottom, left } = padding;
   const theme = night ? 'night' : 'day';
   const palette = PALETTES[layer === 'satellite' ? layer : theme];
+  const tiles = useDevice(device => device.tiles);
   const container = useRef<HTMLDivElement>(null);
   const latest = useRef(props);
   const map = useRef<MapLibre>(null);
@@ -73,6 +75,7 @@ export function MapView(props: MapViewProps) {
       container: container.current!,
       ...cameraOptions(latest.current.initialCamera),
       maxPitch: 70,
+      fadeDuration: matchMedia('(prefers-reduced-motion)').matches ? 0 : 300,
       attributionControl: false,
       locale: { 'Map.Title': 'Bản đồ' },
     });
@@ -93,8 +96,8 @@ export function MapView(props: MapViewProps) {
   useImperativeHandle(ref, () => handleOf(map.current!), []);
 
   useEffect(() => {
-    map.current?.setStyle(mapStyle(palette, lines));
-  }, [palette, lines]);
+    map.current?.setStyle(mapStyle(palette, lines, tiles));
+  }, [palette, lines, tiles]);
 
   if (useDisplay(display => display.mapBroken)) {
     throw new Error('The simulator broke the map.');

@@ -27,6 +27,7 @@ export const handleOf = (map: MapLibre): MapHandle => ({
     map.easeTo({ ...cameraOptions(camera), duration, easing: t => t }),
   fit: ({ west, south, east, north }) =>
     map
+      .resize()
       .jumpTo({ bearing: 0, pitch: 0 })
       .fitBounds([west, south, east, north], {
         maxZoom: CLOSEST_FIT_ZOOM,

@@ -35,6 +35,11 @@ export function PhoneControls() {
           onChange={voice => awayFromApp(() => useDevice.setState({ voice }))}
         />
         <Switch
+          label="Map tiles"
+          value={device.tiles}
+          onChange={tiles => useDevice.setState({ tiles })}
+        />
+        <Switch
           label="Crash the map"
           value={display.mapBroken}
           onChange={mapBroken => useDisplay.setState({ mapBroken })}

@@ -25,8 +25,8 @@ iframe {
   iframe {
     top: 50%;
     left: 50%;
-    width: var(--phone-width);
-    height: var(--phone-height);
+    width: min(var(--phone-width), 100% - 36px);
+    height: min(var(--phone-height), 100% - 36px);
     border: 10px solid #000;
     border-radius: calc(
       min(var(--phone-width), var(--phone-height)) / 3 - 82px
@@ -35,12 +35,6 @@ iframe {
       0 0 0 2px #3b4a63,
       0 24px 60px #000a;
     translate: -50% -50%;
-    /* Shrinks to fit. tan(atan2(a, b)) is how CSS divides one length by another. */
-    scale: min(
-      1,
-      tan(atan2(100vh - 48px, var(--phone-height))),
-      tan(atan2(100vw - var(--panel-width) - 48px, var(--phone-width)))
-    );
   }
 
   aside {

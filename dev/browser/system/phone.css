@@ -32,7 +32,7 @@
   display: flex;
   align-items: center;
   justify-content: space-between;
-  padding: 0 7%;
+  padding: 0 9%;
   font-size: 13px;
   line-height: 18px;
   pointer-events: none;
@@ -41,10 +41,6 @@
     display: flex;
     align-items: center;
     gap: 4px;
-    height: 18px;
-    padding: 0 8px;
-    border-radius: 9px;
-    background: #07111f;
   }
 }
 

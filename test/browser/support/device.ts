@@ -19,6 +19,8 @@ export interface DeviceOptions {
   permissions?: Partial<PermissionState>;
   /** False starts the app with no network. */
   online?: boolean;
+  /** Drawing them with no GPU is slow, and nothing in the app depends on them. */
+  tiles?: boolean;
   viewport?: ViewportSize;
   deviceScaleFactor?: number;
 }
@@ -62,7 +64,7 @@ export class Device {
           version: 1,
         });
       },
-      { online, aloud: false },
+      { online, tiles: options.tiles ?? false, aloud: false },
     );
     await page.goto(`${url}/phone.html`);
     await page.waitForFunction(() => window.preview);
