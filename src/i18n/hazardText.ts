@@ -41,16 +41,21 @@ export const tollTitle = (name: string | null): string =>
   }).trim();
 
 /** The fee, then the ETC balance where one was entered and there is something to pay. */
-export function tollText(
+export function tollLines(
   feeVnd: number | null,
   balanceVnd: number | null,
-): string {
-  if (feeVnd === 0) return t('alerts.toll.free');
+): [fee: string, balance?: string] {
+  if (feeVnd === 0) return [t('alerts.toll.free')];
   const fee =
     feeVnd === null
       ? t('alerts.toll.unknown')
       : t('alerts.toll.fee', { fee: formatMoney(feeVnd) });
-  if (balanceVnd === null) return fee;
+  if (balanceVnd === null) return [fee];
   const key = balanceFallsShort(balanceVnd, feeVnd) ? 'short' : 'balance';
-  return `${fee}. ${t(`alerts.toll.${key}`, { balance: formatMoney(balanceVnd) })}`;
+  return [fee, t(`alerts.toll.${key}`, { balance: formatMoney(balanceVnd) })];
 }
+
+export const tollText = (
+  feeVnd: number | null,
+  balanceVnd: number | null,
+): string => tollLines(feeVnd, balanceVnd).join('. ');

@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { balanceFallsShort } from '../../../core/tolls/fee';
 import { formatDistance } from '../../../i18n/format';
-import { tollText, tollTitle } from '../../../i18n/hazardText';
+import { tollLines, tollTitle } from '../../../i18n/hazardText';
 import { Icon } from '../../../shared/components/Icon';
 import { Panel } from '../../../shared/components/Panel';
 import { Text } from '../../../shared/components/Text';
@@ -22,31 +22,30 @@ export function NextToll() {
   const balanceVnd = useSettings(settings => settings.etcBalanceVnd);
   if (!toll || alerted) return null;
 
-  const cost = tollText(toll.feeVnd, balanceVnd);
+  const [fee, balance] = tollLines(toll.feeVnd, balanceVnd);
+  const short = balanceFallsShort(balanceVnd, toll.feeVnd);
   return (
     <Panel
       accessible
       role="group"
-      aria-label={`${tollTitle(toll.name)}, ${distance}. ${cost}`}
+      aria-label={[tollTitle(toll.name), distance, fee, balance].join('. ')}
       style={styles.toll}
     >
       <Icon name="boom-gate" color="accent" />
-      <Text variant="strong">{distance}</Text>
-      <Text
-        variant="strong"
-        color={
-          balanceFallsShort(balanceVnd, toll.feeVnd) ? 'caution' : 'secondary'
-        }
-        style={styles.cost}
-      >
-        {cost}
-      </Text>
+      <View style={styles.cost}>
+        <Text variant="strong">{`${distance} · ${fee}`}</Text>
+        {balance && (
+          <Text color={short ? 'caution' : 'secondary'}>{balance}</Text>
+        )}
+      </View>
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
   toll: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
@@ -54,5 +53,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     paddingHorizontal: space.sm,
   },
-  cost: { flex: 1, textAlign: 'right' },
+  cost: { flexShrink: 1 },
 });

@@ -37,29 +37,26 @@ export function RouteCompareScreen({
   );
 
   const actions = route && (
-    <>
-      <BalanceWarning route={route} />
-      <View style={styles.row}>
-        <Button
-          icon="navigation-variant"
-          label={t('trip.compare.start')}
-          style={styles.main}
-          onPress={() => {
-            beginTrip({ ...plan, route });
-            // The Map hands over to the trip, and leaves no planning screen behind it.
-            navigation.popTo('Map');
-          }}
-        />
-        <RoundButton
-          icon="gas-station"
-          label={t('trip.stops.add')}
-          disabled={plan.waypoints.length >= MAX_WAYPOINTS}
-          onPress={() =>
-            navigation.push('Stops', { planned: { ...plan, route } })
-          }
-        />
-      </View>
-    </>
+    <View style={styles.row}>
+      <Button
+        icon="navigation-variant"
+        label={t('trip.compare.start')}
+        style={styles.main}
+        onPress={() => {
+          beginTrip({ ...plan, route });
+          // The Map hands over to the trip, and leaves no planning screen behind it.
+          navigation.popTo('Map');
+        }}
+      />
+      <RoundButton
+        icon="gas-station"
+        label={t('trip.stops.add')}
+        disabled={plan.waypoints.length >= MAX_WAYPOINTS}
+        onPress={() =>
+          navigation.push('Stops', { planned: { ...plan, route } })
+        }
+      />
+    </View>
   );
 
   return (
@@ -99,6 +96,7 @@ export function RouteCompareScreen({
           ))}
         </ScrollView>
       )}
+      {route && <BalanceWarning route={route} />}
       {plan.waypoints.map((stop, index) => (
         <View key={index} style={styles.row}>
           <Text numberOfLines={2} style={styles.main}>

@@ -3,7 +3,12 @@ import { useEffect, useMemo, useRef, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { boundsOf, travel } from '../../../core/geo/point';
+import {
+  boundsOf,
+  travel,
+  type Bounds,
+  type LatLon,
+} from '../../../core/geo/point';
 import { RoundButton } from '../../../shared/components/RoundButton';
 import { Sheet } from '../../../shared/components/Sheet';
 import { space } from '../../../shared/constants/theme';
@@ -20,7 +25,25 @@ interface Props
     Partial<Pick<MapViewProps, 'lines' | 'onLinePress'>> {}
 
 /** Enough streets around a marker to tell where it is. */
-const SURROUNDINGS_M = 400;
+const SURROUNDINGS_M = 300;
+/** Keeps the ends of a route clear of the screen's edge and the back button. */
+const MARGIN_SHARE = 0.18;
+
+function viewOf(markers: Props['markers'], lines: Props['lines'] = []): Bounds {
+  const points: LatLon[] = markers.flatMap(at =>
+    [45, 225].map(bearing => travel(at, SURROUNDINGS_M, bearing)),
+  );
+  const { south, west, north, east } = boundsOf(
+    points.concat(...lines.map(line => line.points)),
+  );
+  const margin = MARGIN_SHARE * Math.max(north - south, east - west);
+  return {
+    south: south - margin,
+    west: west - margin,
+    north: north + margin,
+    east: east + margin,
+  };
+}
 
 /** A map that shows all its markers and lines in the part that the sheet leaves clear. */
 export function MapWithSheet({ title, footer, children, ...mapProps }: Props) {
@@ -30,7 +53,7 @@ export function MapWithSheet({ title, footer, children, ...mapProps }: Props) {
   const { top, left, right } = useSafeAreaInsets();
   const { width, landscape } = useScreenShape();
   const [sheetHeight, measureSheet] = useHeight();
-  const columnWidth = landscape ? width / 2 : width;
+  const columnWidth = width / 2;
 
   const padding = useMemo(
     () =>
@@ -40,22 +63,19 @@ export function MapWithSheet({ title, footer, children, ...mapProps }: Props) {
     [landscape, top, right, left, columnWidth, sheetHeight],
   );
   const { markers, lines } = mapProps;
-  useEffect(() => {
-    const corners = markers.flatMap(at =>
-      [45, 225].map(bearing => travel(at, SURROUNDINGS_M, bearing)),
-    );
-    map.current?.fit(
-      boundsOf(corners.concat(...(lines ?? []).map(line => line.points))),
-    );
-  }, [markers, lines, padding]);
+  useEffect(
+    () => map.current?.fit(viewOf(markers, lines)),
+    [markers, lines, padding],
+  );
 
   return (
     <View style={styles.screen}>
       <AppMap ref={map} puck padding={padding} {...mapProps} />
       <View
         style={[
-          styles.column,
-          { width: columnWidth, paddingTop: top, paddingLeft: left },
+          styles.overlay,
+          landscape && styles.sideBySide,
+          { paddingTop: top, paddingLeft: left, paddingRight: right },
         ]}
       >
         <View style={styles.top}>
@@ -71,6 +91,7 @@ export function MapWithSheet({ title, footer, children, ...mapProps }: Props) {
         <Sheet
           title={title}
           footer={footer}
+          style={landscape && [styles.sideSheet, { width: columnWidth - left }]}
           onClose={() => navigation.navigate('Map', undefined, { pop: true })}
           onLayout={measureSheet}
         >
@@ -83,13 +104,13 @@ export function MapWithSheet({ title, footer, children, ...mapProps }: Props) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  column: {
-    pointerEvents: 'box-none',
-    flex: 1,
-    justifyContent: 'space-between',
-  },
+  overlay: { pointerEvents: 'box-none', flex: 1 },
+  sideBySide: { flexDirection: 'row-reverse' },
+  sideSheet: { maxHeight: '100%', flexShrink: 0 },
   top: {
     pointerEvents: 'box-none',
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: space.sm,
