@@ -1,10 +1,11 @@
 import { distanceM, type LatLon } from '../../../src/core/geo/point';
+import { fold } from '../../../src/core/locations/fold';
 import type { PlaceRow } from './layout';
 
 /** A perfect fit is worth being a thousand times further away: ten doublings. */
 const FIT_POINTS = 10;
 const POINTS_PER_DOUBLED_REACH = 0.25;
-/** Typed diacritics raise the names that have them, and hide none. */
+/** A name that has other diacritics than those typed ranks lower, but is not hidden. */
 const DIACRITIC_POINTS = 3;
 
 const PART_OF_NAME = 0.35;
@@ -90,33 +91,41 @@ export function fitOf(place: PlaceRow, query: readonly string[]): number {
   );
 }
 
-/** The words that carry diacritics, spelt so that `hoà` equals `hòa`. */
-export const markedWords = (text: string): string[] =>
-  (
+/** Each word that carries diacritics, spelt so that `hoà` equals `hòa`, with its folded form. */
+export function markedWords(text: string): Map<string, string> {
+  const words =
     text
       .toLowerCase()
+      .replaceAll('ð', 'đ')
       .normalize('NFD')
-      .match(/[\p{L}\p{M}]+/gu) ?? []
-  )
-    .filter(word => /[^a-z]/.test(word))
-    .map(
-      word =>
-        word.replace(/\p{M}/gu, '') +
-        (word.match(/\p{M}/gu) ?? []).sort().join(''),
-    );
+      .match(/[\p{L}\p{M}]+/gu) ?? [];
+  return new Map(
+    words
+      .filter(word => /[^a-z]/.test(word))
+      .map(word => [[...word].sort().join(''), fold(word)]),
+  );
+}
 
-export function scoreOf(
+function shareMarkedOtherwise(
+  name: string,
+  typed: Map<string, string>,
+): number {
+  if (typed.size === 0) return 0;
+  const own = markedWords(name);
+  const folded = [...own.values()];
+  const clashes = [...typed].filter(
+    ([marked, plain]) => !own.has(marked) && folded.includes(plain),
+  );
+  return clashes.length / typed.size;
+}
+
+export const scoreOf = (
   place: PlaceRow,
   fit: number,
   near: LatLon,
-  typedMarks: readonly string[],
-): number {
-  const own = typedMarks.length > 0 ? markedWords(place.name) : [];
-  const shared = typedMarks.filter(word => own.includes(word)).length;
-  return (
-    FIT_POINTS * fit +
-    (DIACRITIC_POINTS * shared) / (typedMarks.length || 1) +
-    POINTS_PER_DOUBLED_REACH * Math.log2(place.reachKm) -
-    Math.log2(1 + distanceM(near, place) / 1000 / place.reachKm)
-  );
-}
+  typedMarks: Map<string, string>,
+): number =>
+  FIT_POINTS * fit -
+  DIACRITIC_POINTS * shareMarkedOtherwise(place.name, typedMarks) +
+  POINTS_PER_DOUBLED_REACH * Math.log2(place.reachKm) -
+  Math.log2(1 + distanceM(near, place) / 1000 / place.reachKm);

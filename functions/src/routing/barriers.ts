@@ -3,7 +3,8 @@ import { binds } from '../../../src/core/hazards/binds';
 import { makeHazard, type Hazard } from '../../../src/core/hazards/hazard';
 import { Line } from '../../../src/core/roads/line';
 import { UNITS_PER_DEGREE, type Barrier } from './files';
-import type { Leg, Trip } from './valhalla';
+import type { Trip } from './trip';
+import type { Leg } from './valhalla';
 
 /** A route that starts or ends in mid-segment does so at a rounded point. */
 const ON_SEGMENT_M = 0.2;

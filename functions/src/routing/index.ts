@@ -14,7 +14,7 @@ export const routes = callable(
     const engine = await import('./router');
     router ??= new engine.Router(dataDir());
     return {
-      routes: await router.routes(request, await currentTolls(), Date.now()),
+      routes: await router.routes(request, currentTolls(), Date.now()),
     };
   },
 );

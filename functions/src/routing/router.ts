@@ -1,57 +1,56 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { Actor } from '@valhallajs/valhallajs';
-import type { z } from 'zod';
+import type { ValidRequest } from '../../../src/core/api/contract';
 import { ApiError } from '../../../src/core/api/errors';
-import {
-  MAX_WAYPOINTS,
-  type geoRequests,
-  type Route,
-} from '../../../src/core/api/geo';
-import {
-  boundsAround,
-  type Bounds,
-  type LatLon,
-} from '../../../src/core/geo/point';
+import type { Route, RouteToll } from '../../../src/core/api/geo';
+import type { Bounds, LatLon } from '../../../src/core/geo/point';
 import type { Hazard } from '../../../src/core/hazards/hazard';
 import { Line } from '../../../src/core/roads/line';
-import { tollFeeVnd } from '../../../src/core/tolls/fee';
-import {
-  vehicleOf,
-  type VehicleCategory,
-  type VehicleClass,
-} from '../../../src/core/vehicles/vehicles';
 import { Barriers, type Breach } from './barriers';
 import { coverageOf } from './coverage';
 import { routingPaths, type RoadRules } from './files';
 import { stepsOf } from './steps';
 import { indexTolls } from './tolls';
-import { findPaths, MAX_OFF_ROAD_M, type Leg, type Trip } from './valhalla';
+import { feeFor, tripOf } from './trip';
+import { findPaths, type Leg } from './valhalla';
 import { MAX_EXCLUSIONS, valhallaConfig } from './valhallaConfig';
 
-type Request = z.output<typeof geoRequests.routes>;
+type Request = ValidRequest<'routes'>;
+type Stations = readonly Hazard[];
 
-/** A class alone is routed as a large vehicle of that class, so that the route suits any. */
-const CATEGORY_OF_CLASS: Record<VehicleClass, VehicleCategory> = {
-  motorcycle: 'motorbike',
-  car: 'car_under9',
-  bus: 'bus_30plus',
-  truck: 'truck_heavy',
-};
-
+/** A semi-trailer across Hà Nội can take five. */
 const MAX_ATTEMPTS = 10;
 
-function isWithin(
-  { south, west, north, east }: Bounds,
-  point: LatLon,
-): boolean {
-  const reach = boundsAround(point, MAX_OFF_ROAD_M);
-  return (
-    reach.north >= south &&
-    reach.south <= north &&
-    reach.east >= west &&
-    reach.west <= east
+function routeOf(
+  legs: readonly Leg[],
+  tollsOn: (line: Line) => RouteToll[],
+): Route {
+  const points = legs[0]!.points.concat(
+    ...legs.slice(1).map(leg => leg.points.slice(1)),
   );
+  const line = Line.through(points);
+  const steps = stepsOf(legs, line);
+  const tolls = tollsOn(line);
+  const tollKnownVnd = tolls.reduce((sum, toll) => sum + (toll.feeVnd ?? 0), 0);
+  return {
+    id: createHash('sha1')
+      .update(new Float64Array(line.coords))
+      .digest('base64url'),
+    geometry: {
+      type: 'LineString',
+      coordinates: points.map(({ lat, lon }) => [lon, lat]),
+    },
+    distanceM: Math.round(line.lengthM),
+    timeS: steps.reduce((sum, step) => sum + step.timeS, 0),
+    tollIds: tolls.map(toll => toll.id),
+    tollTotalVnd: tolls.every(toll => toll.feeVnd !== null)
+      ? tollKnownVnd
+      : null,
+    tollKnownVnd,
+    tolls,
+    steps,
+  };
 }
 
 export class Router {
@@ -60,7 +59,7 @@ export class Router {
   private readonly barriers: Barriers;
   private readonly booths: readonly LatLon[];
   private readonly tollIndexes = new WeakMap<
-    readonly Hazard[],
+    Stations,
     ReturnType<typeof indexTolls>
   >();
 
@@ -76,97 +75,43 @@ export class Router {
   /** Up to three routes that this vehicle may drive if it leaves at `departMs`, best first. */
   async routes(
     request: Request,
-    stations: readonly Hazard[],
+    tollStations: Stations | Promise<Stations>,
     departMs: number,
   ): Promise<Route[]> {
-    const {
-      origin,
-      destination,
-      vehicleClass,
-      category,
-      headingDeg = null,
-    } = request;
-    const waypoints = request.waypoints ?? [];
-    if (waypoints.length > MAX_WAYPOINTS) {
-      throw new ApiError(
-        'too_many_waypoints',
-        `A trip takes at most ${MAX_WAYPOINTS} waypoints.`,
-      );
+    const [paths, stations] = await Promise.all([
+      this.legalPaths(request, departMs),
+      tollStations,
+    ]);
+    if (!this.tollIndexes.has(stations)) {
+      this.tollIndexes.set(stations, indexTolls(stations, this.booths));
     }
-    const stops = [origin, ...waypoints, destination];
-    if (!stops.every(stop => this.bounds && isWithin(this.bounds, stop))) {
-      throw new ApiError('outside_data', 'A point lies outside the road data.');
-    }
-    const vehicle = vehicleOf(
-      category ?? CATEGORY_OF_CLASS[vehicleClass],
-      request,
-    );
-    const paths = await this.legalPaths({
-      stops,
-      vehicle,
-      headingDeg,
-      departMs,
-    });
-
-    // Trucks and buses span several toll groups, so their class alone does not tell the group's fee.
-    const groupKnown = category || request.tollGroup || vehicleClass === 'car';
-    const feeAt = (station: Hazard) =>
-      tollFeeVnd(
-        groupKnown ? station : { ...station, feeByGroup: null },
-        vehicle,
-      );
-    return paths.map(legs => {
-      const points = legs.flatMap((leg, i) =>
-        leg.points.slice(i === 0 ? 0 : 1),
-      );
-      const line = Line.through(points);
-      const steps = stepsOf(legs, line);
-      const tolls = (
-        vehicle.tollGroup ? this.tollIndex(stations)(line) : []
-      ).map(({ point, alongM }) => ({
-        id: point.id,
-        name: point.name,
-        alongM: Math.round(alongM),
-        feeVnd: feeAt(point),
-      }));
-      const tollKnownVnd = tolls.reduce(
-        (sum, toll) => sum + (toll.feeVnd ?? 0),
-        0,
-      );
-      return {
-        id: createHash('sha1')
-          .update(new Float64Array(line.coords))
-          .digest('base64url'),
-        geometry: {
-          type: 'LineString',
-          coordinates: points.map(({ lat, lon }) => [lon, lat]),
-        },
-        distanceM: Math.round(line.lengthM),
-        timeS: steps.reduce((sum, step) => sum + step.timeS, 0),
-        tollIds: tolls.map(toll => toll.id),
-        tollTotalVnd: tolls.every(toll => toll.feeVnd !== null)
-          ? tollKnownVnd
-          : null,
-        tollKnownVnd,
-        tolls,
-        steps,
-      };
-    });
+    const stationsOn = this.tollIndexes.get(stations)!;
+    const feeAt = feeFor(request);
+    const tollsOn = (line: Line) =>
+      feeAt
+        ? stationsOn(line).map(({ point, alongM }) => ({
+            id: point.id,
+            name: point.name,
+            alongM: Math.round(alongM),
+            feeVnd: feeAt(point),
+          }))
+        : [];
+    return paths.map(legs => routeOf(legs, tollsOn));
   }
 
   /** Asks Valhalla again for as long as its best route breaks a rule. */
-  private async legalPaths(trip: Trip): Promise<Leg[][]> {
+  private async legalPaths(
+    request: Request,
+    departMs: number,
+  ): Promise<Leg[][]> {
+    const trip = tripOf(request, this.bounds, departMs);
     const detour = { avoid: [] as Breach[], looseStops: new Set<number>() };
     let legal: Leg[][] = [];
-    for (
-      let attempt = 0;
-      attempt < MAX_ATTEMPTS && detour.avoid.length <= MAX_EXCLUSIONS;
-      attempt++
-    ) {
+    for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
       const paths = await findPaths(this.actor, trip, detour);
       if (paths.length === 0) {
-        // The nearest road may be a flyover that this vehicle cannot get onto.
         if (detour.looseStops.size === trip.stops.length) break;
+        // The nearest road may be a flyover that this vehicle cannot get onto.
         detour.looseStops = new Set(trip.stops.keys());
         continue;
       }
@@ -178,18 +123,12 @@ export class Router {
         detour.avoid.push(breach);
         for (const stop of breach.stops) detour.looseStops.add(stop);
       }
+      if (detour.avoid.length > MAX_EXCLUSIONS) break;
     }
     if (legal.length > 0) return legal;
     throw new ApiError(
       'no_route',
       'No road that this vehicle may use at this hour joins these points.',
     );
-  }
-
-  private tollIndex(stations: readonly Hazard[]) {
-    if (!this.tollIndexes.has(stations)) {
-      this.tollIndexes.set(stations, indexTolls(stations, this.booths));
-    }
-    return this.tollIndexes.get(stations)!;
   }
 }

@@ -3,12 +3,10 @@ import type { Actor } from '@valhallajs/valhallajs';
 import { ApiError } from '../../../src/core/api/errors';
 import type { LatLon } from '../../../src/core/geo/point';
 import { vietnamTime } from '../../../src/core/time';
-import type { Vehicle } from '../../../src/core/vehicles/vehicles';
 import { UNITS_PER_DEGREE } from './files';
 import { costingOf } from './profiles';
+import { MAX_OFF_ROAD_M, type Trip } from './trip';
 
-/** The middle of an airport or a lake can be this far from a road. */
-export const MAX_OFF_ROAD_M = 2000;
 /** How far a route may end from a stop whose own road the vehicle cannot use or reach. */
 const SHORT_WALK_M = 150;
 
@@ -48,16 +46,8 @@ interface Reply {
   alternates?: Reply[];
 }
 
-export interface Trip {
-  /** The origin, the waypoints and the destination. */
-  stops: readonly LatLon[];
-  vehicle: Vehicle;
-  headingDeg: number | null;
-  departMs: number;
-}
-
 /** What a second attempt at a trip does differently. */
-export interface Detour {
+interface Detour {
   /** Points of road to keep off, each in one direction. */
   avoid: readonly (LatLon & { heading: number })[];
   /** The stops that any road within a short walk may serve. */

@@ -56,20 +56,21 @@ function fromLetters(letters: string[], angles: string[]): LatLon {
   return { lat: along('NSB'), lon: along('EWĐT') };
 }
 
+/** Whole numbers, as in `12 34` or `B2 T3`, are more likely an address. */
+const arePrecise = (angles: string[]) =>
+  angles.every(angle => /[.°]/.test(angle));
+
 function readPair(text: string): LatLon | null {
   const lettered = LETTERS_BEFORE.exec(text) ?? LETTERS_AFTER.exec(text);
   if (lettered) {
     const parts = lettered.slice(1);
-    return fromLetters(
-      parts.filter(part => !/\d/.test(part)),
-      parts.filter(part => /\d/.test(part)),
-    );
+    const angles = parts.filter(part => /\d/.test(part));
+    const letters = parts.filter(part => !angles.includes(part));
+    return arePrecise(angles) ? fromLetters(letters, angles) : null;
   }
   const [, lat, lon] = NO_LETTERS.exec(text) ?? [];
   if (!lat || !lon) return null;
-  // Whole numbers with only spaces between them are more likely an address.
-  const precise = /[.°]/.test(lat) && /[.°]/.test(lon);
-  if (!precise && !PLAIN_PAIR.test(text)) return null;
+  if (!arePrecise([lat, lon]) && !PLAIN_PAIR.test(text)) return null;
   return { lat: degreesOf(lat), lon: degreesOf(lon) };
 }
 

@@ -13,6 +13,7 @@ import {
 } from '../../../functions/src/places/words';
 import { placeSchema } from '../../../src/core/api/common';
 import type { LatLon } from '../../../src/core/geo/point';
+import { ALLEY_NAME } from '../../osm/roadTags';
 import type { Description } from './describe';
 
 export interface Entry extends Description, LatLon {
@@ -32,6 +33,9 @@ function spellingsOf(name: string, kind: Entry['kind']): string[] {
   const full = words.join(' ');
   if (kind === 'locality') return [full, withoutAreaTitle(words).join(' ')];
   if (kind !== 'street') return [full, full.replace(PLACE_TITLE, '')];
+  // An alley bears the house number of its mouth.
+  if (ALLEY_NAME.test(name) && /^\d/.test(words[1] ?? ''))
+    return [full, words.slice(1).join(' ')];
   const bare = withoutStreetTitle(words).join(' ');
   return [bare, full, `duong ${bare.replace(/^so /, '')}`];
 }

@@ -11,6 +11,7 @@ import {
 import type { RoadClass } from '../../../src/core/roads/road';
 import { Column } from '../../osm/column';
 import type { Tags } from '../../osm/elements';
+import { ALLEY_NAME } from '../../osm/roadTags';
 import { middleOf } from './centre';
 import { namesOf } from './describe';
 import type { Entry } from './entry';
@@ -25,7 +26,6 @@ const REACH_KM: Record<RoadClass, number> = {
   residential: 3,
   service: 1,
 };
-export const ALLEY_NAME = /^(hẻm|ngõ|ngách|kiệt) /i;
 const ALLEY_REACH_KM = 0.5;
 
 /** Ways of one name in touching cells of about a kilometre are one road. */

@@ -8,10 +8,15 @@ import { bannedHours, type Direction } from '../../osm/access';
 import type { OsmWay, Tags } from '../../osm/elements';
 import { MODES } from '../../osm/modes';
 import { readSizeLimits } from '../../osm/restrictions';
-import { isAtLeast, nameOf, readWay, type WayRules } from '../../osm/roadTags';
+import {
+  ALLEY_NAME,
+  isAtLeast,
+  nameOf,
+  readWay,
+  type WayRules,
+} from '../../osm/roadTags';
 import { TagReader } from '../../osm/tagReader';
 import type { BuildContext } from '../context';
-import { ALLEY_NAME } from '../places/streets';
 import type { StreetGrid } from '../roads/streetGrid';
 import {
   closedUnless,
