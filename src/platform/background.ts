@@ -69,16 +69,11 @@ async function notify(notice: Notice): Promise<void> {
 }
 
 function createForegroundService(): BackgroundService {
-  let drive: { onStopPressed(): void; finishTask?(): void } | null = null;
+  let drive: { onStopPressed(): void; end(): void } | null = null;
+  let ended = Promise.resolve();
 
   // The service, and JavaScript's timers in the background, last as long as this task.
-  notifee.registerForegroundService(
-    () =>
-      new Promise(finish => {
-        if (drive) drive.finishTask = finish;
-        else finish();
-      }),
-  );
+  notifee.registerForegroundService(() => ended);
 
   async function takeEvent({ type, detail }: Event): Promise<void> {
     const pressed = type === EventType.ACTION_PRESS && detail.pressAction?.id;
@@ -92,7 +87,7 @@ function createForegroundService(): BackgroundService {
       await createChannel('drive');
       // Android's own refusal would be a crash beyond the reach of JavaScript.
       if (!foreground.get()) throw new Error('The app is no longer on screen');
-      drive = { onStopPressed };
+      ended = new Promise(end => (drive = { onStopPressed, end }));
       await displayDrive(notice, {
         asForegroundService: true,
         foregroundServiceTypes: [
@@ -107,7 +102,7 @@ function createForegroundService(): BackgroundService {
     },
 
     async stop() {
-      drive?.finishTask?.();
+      drive?.end();
       drive = null;
       await notifee.stopForegroundService();
       await notifee.cancelNotification('drive');

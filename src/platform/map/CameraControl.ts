@@ -11,15 +11,23 @@ export class CameraControl {
   private size: LayoutRectangle | null = null;
   private bounds: Bounds | null = null;
   private camera: Partial<MapCamera> | null = null;
+  /** All that was sent since the driver last moved the map by hand. */
+  private sent: Partial<MapCamera> | null = null;
 
   constructor(
     private readonly map: RefObject<MapView | null>,
     private readonly padding: RefObject<MapViewProps['padding']>,
   ) {}
 
+  /** Android is ready again after each spell behind another screen, having lost the moves made then. */
   markReady(): void {
     this.ready = true;
+    this.camera ??= this.sent;
     this.flush(0);
+  }
+
+  markGesture(): void {
+    this.sent = null;
   }
 
   resize(size: LayoutRectangle): void {
@@ -50,6 +58,7 @@ export class CameraControl {
       size.height - top - bottom,
     ];
     const fitted = bounds && cameraFitting(bounds, width, height);
+    this.sent = { ...this.sent, ...fitted, ...camera };
     const target = googleCameraOf({ ...fitted, ...camera });
     // The library would take a duration of 0 for half a second.
     if (duration === 0) this.map.current?.setCamera(target);

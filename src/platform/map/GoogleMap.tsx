@@ -27,6 +27,11 @@ export function GoogleMap({ ref, initialCamera, ...props }: MapViewProps) {
     [camera, puck],
   );
 
+  function reportGesture() {
+    camera.markGesture();
+    props.onGesture?.();
+  }
+
   // The region in the event is the box around a tilted view, so its middle is not the camera's.
   async function reportSettled() {
     const view = await map.current?.getCamera().catch(() => null);
@@ -67,9 +72,7 @@ export function GoogleMap({ ref, initialCamera, ...props }: MapViewProps) {
       onLongPress={({ nativeEvent }) =>
         props.onLongPress?.(pointOf(nativeEvent.coordinate))
       }
-      onRegionChangeStart={(_, { isGesture }) =>
-        isGesture && props.onGesture?.()
-      }
+      onRegionChangeStart={(_, { isGesture }) => isGesture && reportGesture()}
       onRegionChangeComplete={onSettle && reportSettled}
     >
       <PuckMarker store={puck} />

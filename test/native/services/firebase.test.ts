@@ -2,6 +2,7 @@ const replyOf = body => new Response(JSON.stringify(body));
 
 function connect() {
   // It accepts any text, which makes the SDK take a region for an address.
+  // eslint-disable-next-line @react-native/no-deep-imports
   global.URL = require('react-native/Libraries/Blob/URL').URL;
   const app = require('firebase/app').initializeApp({
     apiKey: 'key',

@@ -66,6 +66,19 @@ test('moves made before the map is ready take effect together when it is', async
   expect(commands).toEqual([['setCamera', { center: CENTER, zoom: 17 }]]);
 });
 
+test('a map that is rebuilt gets its last moves again, unless the driver has moved it since', async () => {
+  const { handle, commands, send, makeReady } = mount();
+  await makeReady();
+  handle.moveCamera({ centre: CENTRE }, 0);
+  handle.moveCamera({ zoom: 17 }, 800);
+  await send('onMapReady');
+  await send('onRegionChangeStart', { isGesture: true });
+  await send('onMapReady');
+  expect(commands.slice(2)).toEqual([
+    ['setCamera', { center: CENTER, zoom: 17 }],
+  ]);
+});
+
 test('a duration of 0 jumps, and any other animates', async () => {
   const { handle, commands, makeReady } = mount();
   await makeReady();
