@@ -13,14 +13,14 @@ export const PHOTO = Buffer.from('ffd8ffe0000102ffd9', 'hex').toString(
 
 let spots = randomInt(100_000);
 
-/** A camera in the north, a kilometre from every other test's and far from the sample region. */
+/** A camera far from the sample region, and two kilometres or more from any other test's. */
 export function newSighting(fields: Partial<Sighting> = {}): Sighting {
   spots++;
   return {
     kind: 'camera',
     subtype: 'violation',
-    lat: (1800 + Math.floor(spots / 300)) / 100,
-    lon: (10300 + (spots % 300)) / 100,
+    lat: (800 + Math.floor(spots / 300)) / 50,
+    lon: (5100 + (spots % 300)) / 50,
     bearingDeg: 90,
     value: null,
     ...fields,

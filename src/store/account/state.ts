@@ -26,10 +26,10 @@ export const useUser = (): User | null => useAccount(state => state.user);
 export const currentUserId = (): string | null =>
   useAccount.getState().user?.id ?? null;
 
-/** Fires on a sign-in or sign-out, with the id of the account that left, if any. */
-export function onUserChange(listener: (leftId?: string) => void): void {
+/** Fires on a sign-in or sign-out, and not on a change of name or role. */
+export function onUserChange(listener: () => void): void {
   useAccount.subscribe((now, before) => {
-    if (now.user?.id !== before.user?.id) listener(before.user?.id);
+    if (now.user?.id !== before.user?.id) listener();
   });
 }
 
@@ -52,19 +52,16 @@ export async function callAsUser<N extends CallableName>(
   request: RequestOf<N>,
 ): Promise<ResponseOf<N>> {
   const userId = currentUserId();
-  try {
-    const answer = await services().backend.call(name, request);
-    if (userId === currentUserId()) return answer;
-    throw new ApiError('sign_in_required');
-  } catch (error) {
-    const deletedElsewhere =
-      errorCodeOf(error) === 'account_deleted' &&
-      userId === currentUserId() &&
-      !useAccount.getState().deleting;
-    if (deletedElsewhere) {
-      deletedUserId.setState(userId);
-      await signOut();
-    }
-    throw error;
+  const answer = services().backend.call(name, request);
+  const failure = await answer.then(() => null, errorCodeOf);
+  if (userId !== currentUserId()) throw new ApiError('sign_in_required');
+
+  if (useAccount.getState().deleting) {
+    // The account still answers, so that deletion never happened.
+    if (failure === null) useAccount.setState({ deleting: false });
+  } else if (failure === 'account_deleted') {
+    deletedUserId.setState(userId);
+    await signOut();
   }
+  return answer;
 }

@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import { create } from 'zustand';
 import { CONSENT_TEXT_VERSION } from '../../core/api/account';
 import { errorCodeOf, type ErrorCode } from '../../core/api/errors';
+import { DEFAULT_SETTINGS, type Settings } from '../../core/settings/settings';
 import { mergeProfiles, type Profile } from '../../core/sync/profile';
 import { settingsChange } from '../../core/sync/settingsChange';
 import { NOTHING_SET, withChange } from '../../core/sync/stamped';
@@ -19,7 +20,7 @@ const SETTLE_MS = 1000;
 interface Sync {
   /** When the signed-in account consented; null while sync is off. */
   consentedAt: number | null;
-  /** The settings that this driver has changed. Only they are sent. */
+  /** The settings that have been changed, and when. Defaults are never sent. */
   settings: Profile['settings'];
   /** Accounts that turned sync off, until the server has heard of it. */
   withdrawing: string[];
@@ -123,6 +124,17 @@ export function withdrawConsent(userId: string): Promise<void> {
   return syncNow();
 }
 
+/**
+ * What a phone has at sign-in ranks below anything that the account has stored, or
+ * picking the vehicle on a new phone would wipe the height entered on the old one.
+ */
+const settingsFound = (): Profile['settings'] =>
+  withChange<Settings>(
+    NOTHING_SET,
+    settingsChange(DEFAULT_SETTINGS, useSettings.getState()),
+    0,
+  );
+
 export function startSync(): void {
   const { online, foreground, clock } = services();
   useSettings.subscribe((now, before) => {
@@ -133,9 +145,8 @@ export function startSync(): void {
     syncSoon();
   });
   usePlaces.subscribe(syncSoon);
-  onUserChange(leftId => {
-    // A guest's choices pass to the account; one account's never pass to the next.
-    if (leftId) useSync.setState({ consentedAt: null, settings: NOTHING_SET });
+  onUserChange(() => {
+    useSync.setState({ consentedAt: null, settings: settingsFound() });
     void syncNow();
   });
   online.subscribe(connected => connected && syncNow());

@@ -5,7 +5,7 @@ import type { Report, Sighting } from '../../core/api/reports';
 import { services } from '../../shared/services';
 import { callAsUser, currentUserId } from '../account/state';
 import { createStored } from '../stored';
-import { myReports } from './myReports';
+import { deleteReport, myReports } from './myReports';
 
 /** A photo nearly fills a storage row, so each has its own. */
 const PHOTO_ROW = 'outbox-photo:1:';
@@ -56,21 +56,21 @@ function setRefusal(clientId: string, refusal: ErrorCode | null): void {
   }));
 }
 
-async function send({ clientId, sighting, note }: Unsent): Promise<void> {
-  const ownerId = currentUserId();
+async function send(report: Unsent): Promise<void> {
+  const { clientId, ownerId, sighting, note } = report;
   const [photo] = await services().storage.read([PHOTO_ROW + clientId]);
   if (ownerId !== currentUserId()) return;
-  const sent = await callAsUser('submitReport', {
-    clientId,
-    sighting,
-    note,
-    photo,
-  });
+  const request = { clientId, sighting, note, photo };
+  const sent = await callAsUser('submitReport', request);
   myReports.update(items => [
     sent,
     ...items.filter(({ id }) => id !== sent.id),
   ]);
-  discardUnsent(clientId);
+  const deletedMeanwhile = useOutbox
+    .getState()
+    .reports.every(other => other.clientId !== clientId);
+  if (deletedMeanwhile) await deleteReport(sent.id);
+  else discardUnsent(clientId);
 }
 
 const nextToSend = () =>

@@ -108,6 +108,15 @@ describe('two phones', () => {
     }
   });
 
+  test("give a new phone the account's settings, over its onboarding choice", async () => {
+    a.app.changeSettings({ vehicle: 'truck_heavy', heightM: 4.2 });
+    await settleBoth();
+    const newPhone = await Phone.of(null);
+    newPhone.app.chooseVehicle('truck_heavy');
+    await newPhone.signIn(driver);
+    expect(newPhone.settings.heightM).toBe(4.2);
+  });
+
   test('upload nothing once they agree', async () => {
     b.sent.length = 0;
     await b.settle();
@@ -150,8 +159,7 @@ describe('one phone', () => {
     expect(guest.saved.home).toEqual(place('Nhà khách'));
   });
 
-  test('passes nothing of one account to the next', async () => {
-    a.app.changeSettings({ etcBalanceVnd: 50_000 });
+  test('passes no place or report of one account to the next', async () => {
     a.app.recordSearch('chợ', place('Chợ'));
     await consentWithHome();
     a.network = 'off';
@@ -177,6 +185,34 @@ describe('one phone', () => {
 
     await a.signIn(driver);
     expect(await driver.reports()).toHaveLength(1);
+  });
+
+  test('takes back a report that is deleted while on its way', async () => {
+    a.account = {
+      ...driver,
+      call(name, request) {
+        if (name === 'submitReport') a.app.discardUnsent(request.clientId);
+        return driver.call(name, request);
+      },
+    };
+    await a.app.queueReport(driver.id, {
+      sighting: newSighting(),
+      note: 'nhầm',
+      photo: null,
+    });
+    await a.settle();
+    expect(JSON.stringify(a.sent)).toContain('nhầm');
+    expect(await driver.reports()).toEqual([]);
+  });
+
+  test('keeps its data when signed out after a deletion that never arrived', async () => {
+    a.app.savePlace('home', place('Nhà A'));
+    a.network = 'off';
+    expect(await outcome(a.app.deleteAccount())).toBe('offline');
+    await settleBoth();
+    await a.signIn(null);
+    await a.signIn(driver);
+    expect(a.saved.home).toEqual(place('Nhà A'));
   });
 
   test('sends a report exactly once through restarts and lost answers', async () => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../shared/components/Banner';
@@ -16,10 +17,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { attempt, start } = useSignIn();
   const waitingFor = attempt && !attempt.setback ? attempt.provider : null;
 
+  // A late success must not close the privacy page on top of this one.
   const signedIn = useUser() !== null;
+  const inFront = useIsFocused();
   useEffect(() => {
-    if (signedIn) navigation.goBack();
-  }, [signedIn, navigation]);
+    if (signedIn && inFront) navigation.goBack();
+  }, [signedIn, inFront, navigation]);
 
   return (
     <Page

@@ -7,16 +7,15 @@ import { directionText, subjectTitle } from '../../reports/wording';
 
 export function CaseRow({ item, onPress }: { item: Case; onPress?(): void }) {
   const { t } = useTranslation();
-  const { sighting, reportCount, createdAt } = item;
+  const { sighting, reportCount: reports, createdAt } = item;
+  const title = subjectTitle(sighting);
   return (
     <Row
       leading={<SubjectSign subject={sighting} size={44} />}
-      title={subjectTitle(sighting)}
-      subtitle={t('reports.queue.summary', {
-        reports: reportCount,
-        direction: directionText(sighting.bearingDeg),
-        time: formatDateTime(createdAt),
-      })}
+      title={
+        reports > 1 ? t('reports.queue.merged', { title, reports }) : title
+      }
+      subtitle={`${directionText(sighting.bearingDeg)}\n${formatDateTime(createdAt)}`}
       onPress={onPress}
     />
   );

@@ -1,19 +1,26 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { boundsOf, travel, type LatLon } from '../../../core/geo/point';
+import {
+  boundsOf,
+  distanceM,
+  travel,
+  type LatLon,
+} from '../../../core/geo/point';
 import { colors, radius } from '../../../shared/constants/theme';
 import type { MapHandle, MapMarker } from '../../../shared/services/mapView';
 import { AppMap } from '../../map/components/AppMap';
 
-/** Shows the streets round a lone marker. */
-const SURROUNDINGS_M = 120;
 const SHARE_OF_SCREEN = 0.3;
+/** Shows the streets round a lone marker. */
+const MIN_MARGIN_M = 120;
 
-const surroundings = (point: LatLon) =>
-  [45, 225].map(bearing => travel(point, SURROUNDINGS_M, bearing));
-
-/** Half a marker, so that none is cut by the edge. */
-const PADDING = { top: 20, right: 20, bottom: 20, left: 20 };
+function boundsWithMargin(points: readonly LatLon[]) {
+  const { south, west, north, east } = boundsOf(points);
+  const low = { lat: south, lon: west };
+  const high = { lat: north, lon: east };
+  const marginM = Math.max(MIN_MARGIN_M, distanceM(low, high) / 2);
+  return boundsOf([travel(low, marginM, 225), travel(high, marginM, 45)]);
+}
 
 interface Props {
   /** At least one. */
@@ -24,16 +31,15 @@ interface Props {
 export function MiniMap({ markers, onMarkerPress }: Props) {
   const map = useRef<MapHandle>(null);
   const height = useWindowDimensions().height * SHARE_OF_SCREEN;
-  useEffect(
-    () => map.current?.fit(boundsOf(markers.flatMap(surroundings))),
-    [markers],
-  );
+  useEffect(() => {
+    map.current?.fit(boundsWithMargin(markers));
+  }, [markers]);
   return (
     <View style={[styles.frame, { height }]}>
       <AppMap
         inset
         ref={map}
-        padding={PADDING}
+
         markers={markers}
         onMarkerPress={onMarkerPress}
       />
