@@ -5,7 +5,7 @@ import type { MapCamera, MapMarker } from '../../shared/services/mapView';
 /** The mainland with Hoàng Sa and Trường Sa, which by law a map of Vietnam must show. */
 export const COUNTRY_BOUNDS: Bounds = {
   south: 6.8,
-  west: 101.8,
+  west: 101.4,
   north: 23.6,
   east: 117.4,
 };

@@ -45,5 +45,10 @@ export function Choices<Value extends string | number>({
 
 const styles = StyleSheet.create({
   group: { gap: space.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: space.sm,
+    columnGap: space.xs,
+  },
 });

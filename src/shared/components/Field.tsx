@@ -1,7 +1,7 @@
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, radius, sizes, space, typography } from '../constants/theme';
-import { Text } from './Text';
+import { MaxTextScale, Text } from './Text';
 
 interface Props extends Omit<TextInputProps, 'style' | 'onFocus'> {
   label: string;
@@ -23,6 +23,7 @@ export function Field({ label, unit, hint, error, onBlur, ...input }: Props) {
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
+          maxFontSizeMultiplier={use(MaxTextScale)}
           keyboardAppearance="dark"
           placeholderTextColor={colors.secondary}
           selectionColor={colors.accent}
@@ -61,7 +62,7 @@ const styles = StyleSheet.create({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingRight: space.md,
+    paddingRight: space.gutter,
     borderRadius: radius.tag,
     borderWidth: sizes.edge,
     borderColor: colors.outline,
@@ -73,7 +74,8 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: sizes.touch,
-    paddingHorizontal: space.md,
+    paddingLeft: space.gutter,
+    paddingRight: 0,
     paddingVertical: space.sm,
     // The box around it shows the focus.
     outlineStyle: 'solid',

@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, shadows, sizes, space } from '../constants/theme';
 import { RoundButton } from './RoundButton';
@@ -24,10 +30,12 @@ export function Sheet({
 }: Props) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
   return (
     <View
       style={[
         styles.sheet,
+        width > height && styles.turned,
         { paddingBottom: Math.max(bottom, space.md) },
         style,
       ]}
@@ -84,6 +92,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
     boxShadow: shadows.panel,
   },
+  turned: { maxHeight: '80%' },
   header: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.md },
   title: { flex: 1, alignSelf: 'center' },
   close: { margin: -space.sm },

@@ -5,6 +5,9 @@ import { colors, typography, type Color } from '../constants/theme';
 /** How far the system's text size may enlarge text. Views that cannot scroll lower it. */
 export const MaxTextScale = createContext(2);
 
+/** Titles grow less than small text does, so that a word still fits on a line. */
+const LARGEST_SIZE = 40;
+
 interface Props extends TextProps {
   variant?: keyof typeof typography;
   color?: Color;
@@ -20,7 +23,10 @@ export function Text({
 }: Props) {
   return (
     <NativeText
-      maxFontSizeMultiplier={use(MaxTextScale)}
+      maxFontSizeMultiplier={Math.min(
+        use(MaxTextScale),
+        LARGEST_SIZE / typography[variant].fontSize,
+      )}
       style={[
         typography[variant],
         { color: colors[color] },

@@ -54,7 +54,8 @@ export function DrivingLayout({
   );
   const left = insets.left + (landscape ? sideWidth : 0);
   const right = insets.right + (landscape ? 2 * sizes.touch : 0);
-  const bottom = footerHeight + (gauge && !landscape ? gaugeHeight + GAP : 0);
+  const lowerRow = (gauge ? gaugeHeight : sizes.touch) + GAP;
+  const bottom = footerHeight + (landscape ? 0 : lowerRow);
   const lift = height * PUCK_LIFT[landscape ? 'landscape' : 'portrait'];
   const top = {
     country: insets.top + topHeight,
@@ -97,7 +98,10 @@ export function DrivingLayout({
             </View>
           )}
           <View style={styles.main}>
-            <View style={styles.top} onLayout={measureTop}>
+            <View
+              style={[styles.top, !sheet && styles.yielding]}
+              onLayout={measureTop}
+            >
               {!landscape && header}
               {!landscape && <CurrentAlert />}
               {(!landscape || !!header) && (
@@ -108,7 +112,12 @@ export function DrivingLayout({
             <View style={styles.middle}>
               {!landscape && gauge}
               {!sheet && (
-                <View style={[styles.buttons, compact && styles.buttonRow]}>
+                <View
+                  style={[
+                    styles.buttons,
+                    (compact || !gauge) && styles.buttonRow,
+                  ]}
+                >
                   {buttons}
                 </View>
               )}
@@ -142,12 +151,13 @@ const styles = StyleSheet.create({
   main: { pointerEvents: 'box-none', flex: 1 },
   top: {
     pointerEvents: 'box-none',
-    // However much there is to say, the footer stays on the screen.
-    flexShrink: 1,
+
     gap: 6,
     paddingTop: GAP,
     paddingHorizontal: GAP,
   },
+  // However much there is to say, the footer stays on the screen. A sheet scrolls instead.
+  yielding: { flexShrink: 1 },
   middle: {
     pointerEvents: 'box-none',
     flexGrow: 1,

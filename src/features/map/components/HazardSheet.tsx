@@ -19,7 +19,7 @@ export function HazardSheet({ hazard, onClose }: Props) {
   return (
     <Sheet title={hazardTitle(hazard, vehicle)} onClose={onClose}>
       <View style={styles.body}>
-        <HazardSign hazard={hazard} vehicle={vehicle} size={72} />
+        <HazardSign hazard={hazard} vehicle={vehicle} size={56} />
         <View style={styles.facts}>
           {hazardFacts(hazard, vehicle, balanceVnd).map(({ label, value }) => (
             <View key={label} accessible style={styles.fact}>
@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: space.sm,
-    columnGap: space.lg,
+    columnGap: space.md,
   },
   fact: { maxWidth: '100%' },
 });

@@ -15,7 +15,7 @@ import { SliderRow } from './SliderRow';
 const ICONS: Record<SoundGroup, IconName> = {
   speeding: 'speedometer',
   camera: 'cctv',
-  sign: 'sign-caution',
+  sign: 'sign-direction',
   nav: 'navigation-variant-outline',
 };
 

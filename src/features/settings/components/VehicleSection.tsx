@@ -56,7 +56,8 @@ const styles = StyleSheet.create({
   fields: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: space.sm,
+    rowGap: space.md,
+    columnGap: space.sm,
     padding: space.md,
   },
   field: { flexGrow: 1 },
