@@ -1,16 +1,12 @@
 import type { LatLon } from '../geo/point';
-import { LimitAlerts } from '../limits/limitAlerts';
-import { runsOf } from '../limits/runs';
-import { SignTracker } from '../limits/signTracker';
-import { LIMITS_AHEAD_M, SlowDown } from '../limits/slowDown';
-import { isMainJunction } from '../roads/junctions';
-import type { Leg } from '../roads/path';
+import { SpeedRules } from '../limits/speedRules';
+import { nextJunctionM } from '../roads/junctions';
 import { FixFilter } from './fixFilter';
 import { HazardAlerts, reachAt } from './hazardAlerts';
-import { Locator, pathsAhead, reckon, type Situation } from './locator';
+import { Locator, type Situation } from './locator';
+import { pathsAhead, reckon } from './lookahead';
 import { sight, type Sighting } from './sightings';
 import { Signal } from './signal';
-import { Speeding } from './speeding';
 import { Surroundings } from './surroundings';
 import {
   WAITING_FOR_GPS,
@@ -25,20 +21,8 @@ import type { World } from './world';
 
 export type { EngineMemory };
 
-const aboutTheDrive = (type: 'speeding' | 'gps_lost'): Alert => ({
-  type,
-  hazard: null,
-  distanceM: null,
-  spoken: true,
-});
-
-function nextJunctionM(path: readonly Leg[]): number | null {
-  const leg = path.find(
-    ({ arc }, i) =>
-      isMainJunction(arc, path[i + 1]?.arc) && arc.exits.length > 1,
-  );
-  return leg ? Math.max(0, leg.startM + leg.arc.line.lengthM) : null;
-}
+/** After a turn, the new road is read at this pace: about 400 m of city street a second. */
+const JUNCTIONS_PER_S = 6;
 
 /**
  * fix → filter → match to a road → paths ahead → hazards on them → rules → events.
@@ -48,12 +32,9 @@ export class AlertEngine {
   private readonly filter = new FixFilter();
   private readonly signal = new Signal();
   private readonly locator: Locator;
-  private readonly signs: SignTracker;
-  private readonly hazards = new HazardAlerts();
-  private readonly limits = new LimitAlerts();
-  private readonly slowDown = new SlowDown();
-  private readonly speeding = new Speeding();
-  private surroundings: Surroundings;
+  private readonly hazardAlerts = new HazardAlerts();
+  private readonly speedRules: SpeedRules;
+  private around: Surroundings;
   private situation: Situation | null = null;
   private sightings: readonly Sighting[] = [];
   private state = WAITING_FOR_GPS;
@@ -64,8 +45,8 @@ export class AlertEngine {
     memory: EngineMemory | null = null,
   ) {
     this.locator = new Locator(world.roads);
-    this.signs = new SignTracker(memory);
-    this.surroundings = new Surroundings(world, options.vehicle, null);
+    this.speedRules = new SpeedRules(memory);
+    this.around = new Surroundings(world, options.vehicle, null);
   }
 
   configure(options: EngineOptions): void {
@@ -82,7 +63,11 @@ export class AlertEngine {
     const motion = this.filter.accept(fix);
     if (!motion) return this.output(this.state);
     this.signal.heard(motion);
-    return this.assess(this.locator.update(motion, this.around()), 'good');
+    // New surroundings are read whole, or what was in sight would blink.
+    const newJunctions = this.renewSurroundings()
+      ? Infinity
+      : JUNCTIONS_PER_S * Math.max(1, motion.elapsedS);
+    return this.assess(this.locator.update(motion, this.around), newJunctions);
   }
 
   /** To be called about once a second, by any clock: it carries the drive through a gap in the fixes. */
@@ -92,96 +77,79 @@ export class AlertEngine {
     const timeMs = this.signal.timeAt(nowMs);
     const gps = this.signal.statusAt(timeMs, situation);
     if (gps === 'good' || timeMs <= situation.timeMs) return this.output(state);
-    const reckoned =
-      gps === 'coasting' && reckon(situation, this.around(), timeMs);
-    if (reckoned) return this.assess(reckoned, gps);
-    if (gps === 'coasting') return this.output({ ...state, timeMs, gps });
+    if (gps === 'coasting') {
+      this.renewSurroundings();
+      const reckoned = reckon(situation, this.around, timeMs);
+      return reckoned
+        ? this.assess(reckoned, Infinity)
+        : this.output({ ...state, timeMs, gps, speeding: false });
+    }
 
     this.situation = null;
     const { position, headingDeg, route } = state;
     return this.output(
       { ...WAITING_FOR_GPS, timeMs, gps, position, headingDeg, route },
-      [aboutTheDrive('gps_lost')],
+      [{ type: 'gps_lost', hazard: null, distanceM: null, spoken: true }],
     );
   }
 
   /** JSON to hand to the next engine, after a restart. */
   memory(): EngineMemory | null {
-    return this.signs.memory();
+    return this.speedRules.memory();
   }
 
-  private around(): Surroundings {
-    return (this.surroundings = this.surroundings.renewed(
-      this.options.vehicle,
-      this.locator.route?.line ?? null,
-    ));
+  /** Whether they had to be renewed. */
+  private renewSurroundings(): boolean {
+    const { vehicle } = this.options;
+    const route = this.locator.route?.line ?? null;
+    if (this.situation && this.around.holdFor(vehicle, route)) return false;
+    this.around = new Surroundings(this.around.world, vehicle, route);
+    return true;
   }
 
-  private assess(now: Situation, gps: 'good' | 'coasting'): EngineOutput {
-    const {
-      surroundings: around,
-      options: { cameraWarnM },
-    } = this;
+  private assess(now: Situation, newJunctions: number): EngineOutput {
+    const { around } = this;
+    const { cameraWarnM } = this.options;
     const reach = reachAt(now.speedMps, cameraWarnM);
     // Until the vehicle has moved, nothing says which way is ahead.
-    const hasMoved = now.headingDeg !== null;
-    const paths = hasMoved ? pathsAhead(now, around, reach.horizonM) : [];
+    const paths =
+      now.headingDeg === null
+        ? []
+        : pathsAhead(now, around, reach.horizonM, newJunctions);
     const path = paths[0] ?? [];
     const sightings = sight(now, around, paths, reach, this.sightings);
     this.situation = now;
     this.sightings = sightings;
 
-    const { ahead, alerts } = this.hazards.update(
+    const hazards = this.hazardAlerts.update(
       now,
       around,
       path,
       sightings,
       cameraWarnM,
     );
-    let nextLimit: DriveState['nextLimit'] = null;
-    if (hasMoved) {
-      const stretches = this.signs.update(
-        now,
-        around,
-        path,
-        sightings,
-        LIMITS_AHEAD_M,
-      );
-      const runs = runsOf(stretches, around.vehicle, now.timeMs);
-      alerts.push(...this.limits.update(now, stretches[0]!.signs, runs));
-      const slowDown = this.slowDown.update(now, runs, this.limits.rules!);
-      alerts.push(...slowDown.alerts);
-      nextLimit = slowDown.nextLimit;
-    }
-
-    const { rules } = this.limits;
-    // A speed that is only assumed accuses nobody.
-    const ceilingKmh = rules && gps === 'good' ? rules.ceilingKmh : Infinity;
-    if (this.speeding.update(now.timeMs, now.speedMps, ceilingKmh)) {
-      alerts.push(aboutTheDrive('speeding'));
-    }
-
+    const speed = this.speedRules.update(now, around, path, sightings);
     const { route } = this.locator;
     return this.output(
       {
         timeMs: now.timeMs,
-        gps,
+        gps: now.coasting ? 'coasting' : 'good',
         position: now.position,
         headingDeg: now.headingDeg,
         speedKmh: now.speedMps * 3.6,
         road: now.places[0]?.trail.arc.road ?? null,
         junctionM: nextJunctionM(path),
-        populated: rules?.populated ?? null,
-        limit: rules?.limit ?? null,
-        nextLimit,
-        speeding: this.speeding.active,
-        ahead,
+        populated: speed.populated,
+        limit: speed.limit,
+        nextLimit: speed.nextLimit,
+        speeding: speed.speeding,
+        ahead: hazards.ahead,
         route: route && {
           alongM: Math.min(now.routeM ?? route.alongM, route.line.lengthM),
           offRoute: route.offRoute,
         },
       },
-      alerts,
+      hazards.alerts.concat(speed.alerts),
     );
   }
 

@@ -60,12 +60,16 @@ export class FixFilter {
 
     const expected = last ? deadReckon(last, fix, elapsedS) : fix;
     const missM = distanceM(expected, fix);
-    const jumped = this.hasJumped(fix, accuracyM);
+    // Only the receiver's own speed and course are good enough to judge a position by.
+    const reckoned = Boolean(fix.speedMps && fix.courseDeg) && elapsedS < 2;
+    const jumped =
+      (reckoned && missM > JUMP_M + accuracyM + 0.7 * fix.speedMps!) ||
+      this.isOutOfReach(fix, accuracyM);
     const since = this.doubtedSinceMs ?? fix.timeMs;
     const doubted = jumped && fix.timeMs - since < DOUBT_MS;
     this.doubtedSinceMs = doubted ? since : null;
     if (!doubted) this.speedometer.record(fix, accuracyM, jumped || !last);
-    if (!jumped && fix.speedMps && fix.courseDeg && elapsedS < 2) {
+    if (reckoned && !jumped) {
       this.scatterM += (missM - this.scatterM) / SCATTER_FIXES;
     }
 
@@ -106,7 +110,7 @@ export class FixFilter {
     return false;
   }
 
-  private hasJumped(fix: Fix, accuracyM: number): boolean {
+  private isOutOfReach(fix: Fix, accuracyM: number): boolean {
     const { trusted } = this;
     if (!trusted) return false;
     const seconds = (fix.timeMs - trusted.timeMs) / 1000;

@@ -3,6 +3,7 @@ import type { Hazard } from '../hazards/hazard';
 import type { Leg } from '../roads/path';
 import type { Situation } from './locator';
 import { Passes, type Pass } from './passes';
+import { Repeats } from './repeats';
 import type { Reach, Sighting } from './sightings';
 import type { Surroundings } from './surroundings';
 import { banBrokenBy, isTurnBan } from './turnBans';
@@ -21,7 +22,7 @@ const FORESIGHT_M = 60;
 
 // A missed camera costs more than a needless alert, so a modest belief is
 // enough, once it has lasted longer than a stray fix or two.
-const LIKELY = 0.25;
+const LIKELY = 0.2;
 const LIKELY_FOR_MS = 2000;
 const SURE = 0.95;
 
@@ -74,6 +75,7 @@ function isSpoken(
 /** Decides when each camera, sign and toll station in sight is announced. */
 export class HazardAlerts {
   private readonly passes = new Passes();
+  private readonly repeats = new Repeats();
 
   update(
     now: Situation,
@@ -106,7 +108,9 @@ export class HazardAlerts {
           type: kind === 'camera' || kind === 'toll' ? kind : 'sign',
           hazard,
           distanceM,
-          spoken: isSpoken(sighting, now, around, path),
+          spoken:
+            isSpoken(sighting, now, around, path) &&
+            !this.repeats.isRepeat(hazard, now.odometerM + distanceM),
         });
       } else if (due && near && !pass.alertedNear) {
         pass.alertedNear = true;

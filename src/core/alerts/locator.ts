@@ -1,9 +1,9 @@
-import { travel, type LatLon } from '../geo/point';
+import type { LatLon } from '../geo/point';
 import type { Motion } from '../roads/estimate';
 import type { RoadGraph } from '../roads/graph';
 import { angleBetween, type Line } from '../roads/line';
 import { Matcher } from '../roads/matcher';
-import { driveOn, pathsFrom, type Leg, type Place } from '../roads/path';
+import type { Place } from '../roads/path';
 import { RouteProgress } from '../roads/routeProgress';
 import type { Surroundings } from './surroundings';
 
@@ -29,6 +29,8 @@ export interface Situation {
   routeM: number | null;
   /** It heads along the road or route that it is on. */
   aligned: boolean;
+  /** All this is reckoned from an earlier fix. */
+  coasting: boolean;
 }
 
 function headsAlong(line: Line, alongM: number, headingDeg: number): boolean {
@@ -37,56 +39,6 @@ function headsAlong(line: Line, alongM: number, headingDeg: number): boolean {
     if (angleBetween(headingDeg, line.bearings[i]!) <= HEADING_DEG) return true;
   }
   return false;
-}
-
-/** The roads ahead, likeliest first: those under the route, or else those straight on. */
-export function pathsAhead(
-  { places, routeM }: Situation,
-  { straightOn, routeRoads }: Surroundings,
-  horizonM: number,
-): Leg[][] {
-  return routeRoads && routeM !== null
-    ? pathsFrom(
-        places.slice(0, 1),
-        leg => routeRoads.after(leg.arc, routeM + leg.startM),
-        horizonM,
-      )
-    : pathsFrom(
-        places,
-        (leg, approach) => straightOn.from(leg.arc, approach),
-        horizonM,
-      );
-}
-
-/** Where the vehicle should be by a later time, if it keeps its speed. Null if its road ends first. */
-export function reckon(
-  from: Situation,
-  around: Surroundings,
-  timeMs: number,
-): Situation | null {
-  const metres = (from.speedMps * (timeMs - from.timeMs)) / 1000;
-  const routeM = from.routeM === null ? null : from.routeM + metres;
-  const [path] = pathsAhead(from, around, metres);
-  const place = path && driveOn(from.places[0]!, path, metres);
-  const next = {
-    ...from,
-    timeMs,
-    odometerM: from.odometerM + metres,
-    places: place ? [place] : [],
-    routeM,
-  };
-  const on = (line: Line, alongM: number) => ({
-    ...next,
-    position: line.pointAt(alongM),
-    headingDeg: from.headingDeg === null ? null : line.bearingAt(alongM),
-  });
-  if (place) return on(place.trail.arc.line, place.alongM);
-  if (around.route && routeM !== null) return on(around.route, routeM);
-  if (path) return null;
-  return {
-    ...next,
-    position: travel(from.position, metres, from.headingDeg ?? 0),
-  };
 }
 
 /** Places each fix on the road network and on the route. */
@@ -145,6 +97,7 @@ export class Locator {
       places,
       routeM,
       aligned: this.aligned,
+      coasting: false,
     };
   }
 

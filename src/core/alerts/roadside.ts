@@ -1,3 +1,4 @@
+import { boundsAround } from '../geo/point';
 import { closesRoad, isSizeLimit } from '../hazards/binds';
 import type { Hazard } from '../hazards/hazard';
 import type { Arc } from '../roads/graph';
@@ -52,8 +53,7 @@ export class Roadside {
   justBeyond(from: Arc): readonly (Mark & { arc: Arc })[] {
     let marks = this.mouths.get(from);
     if (!marks) {
-      const { lengthM } = from.line;
-      const around = from.line.bounds(lengthM, lengthM, MOUTH_M + VERGE_M / 2);
+      const around = boundsAround(from.end, MOUTH_M + VERGE_M / 2);
       marks = this.world.hazards.search(around).some(closesRoad)
         ? from.exits.flatMap(arc => this.atMouth(from, arc))
         : [];

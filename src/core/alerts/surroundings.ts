@@ -24,16 +24,14 @@ export class Surroundings {
     this.straightOn = new StraightOn(vehicle);
     this.roadside = new Roadside(world);
     this.routeRoads = route && new RouteRoads(route);
-    this.revision = world.roads.revision + world.hazards.revision;
+    this.revision = world.revision;
   }
 
-  /** Itself, while nothing that it rests on has changed. */
-  renewed(vehicle: Vehicle, route: Line | null): Surroundings {
-    const { world } = this;
-    const holds =
+  holdFor(vehicle: Vehicle, route: Line | null): boolean {
+    return (
       vehicle === this.vehicle &&
       route === this.route &&
-      world.roads.revision + world.hazards.revision === this.revision;
-    return holds ? this : new Surroundings(world, vehicle, route);
+      this.world.revision === this.revision
+    );
   }
 }

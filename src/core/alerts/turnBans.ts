@@ -7,7 +7,7 @@ import {
   type TurnBan,
 } from '../hazards/signs';
 import type { Line } from '../roads/line';
-import type { Leg } from '../roads/path';
+import { endOf, type Leg } from '../roads/path';
 
 /** A turn ban stands at most this far before its junction. */
 const SIGN_TO_JUNCTION_M = 100;
@@ -25,7 +25,6 @@ export function banBrokenBy(
   path: readonly Leg[],
   signM: number,
 ): TurnBan {
-  const endOf = (leg: Leg) => leg.startM + leg.arc.line.lengthM;
   const approach = path.find(
     leg =>
       endOf(leg) > signM - SLACK_M &&

@@ -31,6 +31,11 @@ export class World {
     lon,
   ]);
 
+  /** Goes up whenever something that was read from the world changes. */
+  get revision(): number {
+    return this.roads.revision + this.hazards.revision;
+  }
+
   setRoads(cell: number, edges: readonly RoadEdge[] | null): void {
     this.roads.setCell(cell, edges);
   }

@@ -57,7 +57,8 @@ export function rulesAt(
 
   const group = vehicle.speedGroup;
   if (group === null) return rules(Infinity, null);
-  if (road?.expressway) {
+  // A road that is not known may be an expressway, unless a town sign was passed on it.
+  if (road ? road.expressway : vehicle.expressway && !populated) {
     return rules(cappedFor(group, EXPRESSWAY_CEILING_KMH), null);
   }
   // The law's figure is known if whatever is unknown of the zone and the road cannot change it.

@@ -28,7 +28,7 @@ function beliefInRoad({ places }: Situation): number {
 
 /** Holds the rules in force steady, and announces each change of limit or zone at the point. */
 export class LimitAlerts {
-  rules: Rules | null = null;
+  private rules: Rules | null = null;
   private signs: Signs | null = null;
   private odometerM = 0;
   /** The odometer's reading when the road last agreed with the rules held. */
@@ -38,7 +38,11 @@ export class LimitAlerts {
   /** The last zone that was signed or mapped. */
   private populated: boolean | null = null;
 
-  update(now: Situation, signs: Signs, runs: readonly Run[]): Alert[] {
+  update(
+    now: Situation,
+    signs: Signs,
+    runs: readonly Run[],
+  ): { rules: Rules; alerts: Alert[] } {
     const { rules: held, signs: before } = this;
     const here = runs[0]!;
     const zoneSign =
@@ -50,7 +54,7 @@ export class LimitAlerts {
     this.signs = signs;
     this.odometerM = now.odometerM;
     if (held && !zoneSign && !limitSign && !this.hasChanged(held, runs, now)) {
-      return [];
+      return { rules: held, alerts: [] };
     }
     this.rules = here;
     this.agreedAtM = now.odometerM;
@@ -81,7 +85,7 @@ export class LimitAlerts {
     for (const sign of [zoneSign, limitSign]) {
       if (sign) this.passed.push({ sign, atM: now.odometerM });
     }
-    return alerts;
+    return { rules: here, alerts };
   }
 
   private ifJustPassed(

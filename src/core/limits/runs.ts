@@ -1,16 +1,24 @@
+import type { Sighting } from '../alerts/sightings';
+import { setsLimit } from '../hazards/binds';
 import type { Hazard } from '../hazards/hazard';
-import type { Vehicle } from '../vehicles/vehicles';
+import type { Leg } from '../roads/path';
 import { rulesAt, type Rules } from './inForce';
-import type { Stretch } from './signTracker';
+import type { SignReader } from './signReader';
+import { afterSign, type Signs } from './signs';
 
+/** A lower limit is shown this far ahead. */
+export const SHOWN_M = 500;
 /** An unsigned limit that lasts less than this is a slip of the mapper's, or the middle of a junction. */
 const FLICKER_M = 120;
 /** A mapped limit is taken to hold across an untagged stretch shorter than this. */
-export const GAP_M = 320;
+const GAP_M = 320;
+/** Far enough to tell whether a limit that is shown will last. */
+const AHEAD_M = SHOWN_M + GAP_M;
 
-/** A length of road with one set of rules. */
+/** A length of road with one set of rules, from `startM` ahead of the vehicle until the next run. */
 export interface Run extends Rules {
   startM: number;
+  /** The sign that starts it, if one does. */
   sign: Hazard | null;
 }
 
@@ -20,17 +28,42 @@ export const sameRules = (a: Rules, b: Rules): boolean =>
   a.populated === b.populated &&
   a.zoneEstimated === b.zoneEstimated;
 
-export function runsOf(
-  stretches: readonly Stretch[],
-  vehicle: Vehicle,
-  timeMs: number,
+/** The run that the vehicle is in, then those along its path or, with no road known, at the signs in sight. */
+export function runsAhead(
+  signs: Signs,
+  reader: SignReader,
+  path: readonly Leg[],
+  sightings: readonly Sighting[],
 ): Run[] {
   const runs: Run[] = [];
-  stretches.forEach(({ startM, road, signs, sign }) => {
-    const rules = rulesAt(road, signs, vehicle, timeMs);
+  let road = path[0]?.arc.road ?? null;
+  function reach(startM: number, sign: Hazard | null): void {
+    if (sign) signs = afterSign(signs, sign);
+    const rules = rulesAt(road, signs, reader.around.vehicle, reader.timeMs);
     const last = runs[runs.length - 1];
-    if (!last || !sameRules(last, rules)) runs.push({ ...rules, startM, sign });
-  });
+    if (!last || !sameRules(last, rules)) {
+      runs.push(Object.assign(rules, { startM, sign }));
+    }
+  }
+
+  reach(0, null);
+  if (path.length === 0) {
+    sightings
+      .filter(({ hazard }) => setsLimit(hazard))
+      .forEach(({ hazard, distanceM }) => reach(distanceM, hazard));
+  }
+  for (let i = 0; i < path.length && path[i]!.startM <= AHEAD_M; i++) {
+    const { arc, startM } = path[i]!;
+    const after = i > 0 ? reader.across(signs, path[i - 1]!.arc, arc) : signs;
+    if (after !== signs || arc.road !== road) {
+      signs = after;
+      road = arc.road;
+      reach(startM, null);
+    }
+    reader
+      .on(arc, i > 0 ? -Infinity : -startM, AHEAD_M - startM)
+      .forEach(({ hazard, alongM }) => reach(startM + alongM, hazard));
+  }
   return runs;
 }
 

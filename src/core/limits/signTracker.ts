@@ -2,31 +2,20 @@ import type { Situation } from '../alerts/locator';
 import type { Sighting } from '../alerts/sightings';
 import type { Surroundings } from '../alerts/surroundings';
 import type { EngineMemory } from '../alerts/types';
-import { bearingDeg, distanceM } from '../geo/point';
-import { setsLimit } from '../hazards/binds';
-import type { Hazard } from '../hazards/hazard';
-import { angleBetween } from '../roads/line';
-import { VERGE_M } from '../roads/ownership';
-import type { Leg, Place, Trail } from '../roads/path';
-import type { Road } from '../roads/road';
-import { SignReader, type Known } from './signReader';
-import { afterSign, expired, NO_SIGNS, type Signs } from './signs';
+import { distanceM } from '../geo/point';
+import type { Place, Trail } from '../roads/path';
+import type { Known, SignReader } from './signReader';
+import { NO_SIGNS, type Signs } from './signs';
+import { UnmappedSigns } from './unmappedSigns';
 
-/** A vehicle that turns up further than this from where it was last seen may have left its town unnoticed. */
+/** A remembered zone holds if the vehicle starts again within this distance. */
 const SAME_SPOT_M = 500;
+/** A vehicle that goes further than this unseen may have passed any sign. */
 const UNSEEN_M = 2000;
-/** With no road to go by, a turn off it is a change of heading this sharp within this distance. */
-const TURN_OFF_DEG = 65;
-const TURN_OFF_M = 40;
-
-/** From `startM` ahead of the vehicle, until the next stretch starts. */
-export interface Stretch {
-  startM: number;
-  road: Road | null;
-  signs: Signs;
-  /** The sign at its start, if it starts at one. */
-  sign: Hazard | null;
-}
+/** A sign this far behind stays passed, however the position drifts. */
+const WELL_BEHIND_M = 100;
+/** The cells around the start of a drive may still be arriving for this long. */
+const STARTING_M = 1000;
 
 /**
  * Keeps track of the limit and zone signs passed. Each guess at the vehicle's
@@ -34,140 +23,107 @@ export interface Stretch {
  */
 export class SignTracker {
   private signs = NO_SIGNS;
-  /** What was in force where each arc of a trail was entered. */
-  private readonly onEntry = new WeakMap<Trail, Known>();
-  private known: Known | null = null;
-  private previous: Situation | null = null;
-  private inSight: readonly Sighting[] = [];
-  private headings: Situation[] = [];
+  /** For each arc of a trail, a spot on it that is behind the vehicle. */
+  private readonly checkpoints = new WeakMap<Trail, Known>();
+  private readonly unmapped = new UnmappedSigns();
+  private lastOnRoad: Known | null = null;
+  private previous: {
+    now: Situation;
+    around: Surroundings;
+    sightings: readonly Sighting[];
+  } | null = null;
 
   constructor(private readonly remembered: EngineMemory | null) {}
 
   memory(): EngineMemory | null {
     if (!this.previous) return this.remembered;
     const { populated } = this.signs;
-    return populated === null ? null : { ...this.previous.position, populated };
+    return populated === null
+      ? null
+      : { ...this.previous.now.position, populated };
   }
 
-  /** The stretch that the vehicle is on, then those within a distance ahead. */
   update(
     now: Situation,
-    around: Surroundings,
-    path: readonly Leg[],
+    reader: SignReader,
     sightings: readonly Sighting[],
-    withinM: number,
-  ): Stretch[] {
-    const reader = new SignReader(around, now.timeMs);
-    const [place] = now.places;
-    this.checkContinuity(now);
-    if (place) this.followRoad(place, reader);
-    else this.followHeading(now);
-    this.previous = now;
-    this.inSight = sightings;
-
-    const road = place?.trail.arc.road ?? null;
-    let last: Stretch = { startM: 0, road, signs: this.signs, sign: null };
-    const stretches = [last];
-    const pass = (sign: Hazard, startM: number) => {
-      last = {
-        startM,
-        road: last.road,
-        signs: afterSign(last.signs, sign),
-        sign,
-      };
-      stretches.push(last);
-    };
-    if (!place) {
-      sightings.forEach(({ hazard, distanceM: aheadM }) => {
-        if (setsLimit(hazard)) pass(hazard, aheadM);
-      });
-    }
-    for (let i = 0; i < path.length && path[i]!.startM <= withinM; i++) {
-      const { arc, startM } = path[i]!;
-      const signs =
-        i > 0 ? reader.across(last.signs, path[i - 1]!.arc, arc) : last.signs;
-      if (signs !== last.signs || arc.road !== last.road) {
-        stretches.push((last = { startM, road: arc.road, signs, sign: null }));
-      }
-      reader
-        .on(arc, i > 0 ? -Infinity : -startM, withinM - startM)
-        .forEach(({ hazard, alongM }) => pass(hazard, startM + alongM));
-    }
-    return stretches;
-  }
-
-  private checkContinuity({ position }: Situation): void {
+  ): Signs {
     const { previous, remembered } = this;
-    if (previous && distanceM(previous.position, position) > UNSEEN_M) {
+    if (!previous) {
+      if (remembered && distanceM(remembered, now.position) <= SAME_SPOT_M) {
+        this.signs = { ...NO_SIGNS, populated: remembered.populated };
+      }
+    } else if (distanceM(previous.now.position, now.position) > UNSEEN_M) {
       this.signs = NO_SIGNS;
-    } else if (
-      !previous &&
-      remembered &&
-      distanceM(remembered, position) <= SAME_SPOT_M
-    ) {
-      this.signs = { ...NO_SIGNS, populated: remembered.populated };
+      this.lastOnRoad = null;
+    } else if (previous.around !== reader.around) {
+      const starting = now.odometerM < STARTING_M;
+      now.places.forEach(place => this.readAgain(place, reader, starting));
     }
-  }
 
-  private followRoad({ trail, alongM }: Place, reader: SignReader): void {
-    const entry = this.entering(trail, reader);
-    this.signs = reader.along(entry.signs, trail.arc, entry.alongM, alongM);
-    this.known = { arc: trail.arc, alongM, signs: this.signs };
-    this.headings = [];
-  }
-
-  private entering(trail: Trail, reader: SignReader): Known {
-    let entry = this.onEntry.get(trail);
-    if (entry) return entry;
-    const { arc, previous, fromM } = trail;
-    if (previous) {
-      const before = this.entering(previous, reader);
-      const atEnd = reader.along(
-        before.signs,
-        before.arc,
-        before.alongM,
-        Infinity,
+    const [place] = now.places;
+    if (place) {
+      this.lastOnRoad = this.at(place, reader);
+      this.signs = this.lastOnRoad.signs;
+    } else if (previous) {
+      const movedM = now.odometerM - previous.now.odometerM;
+      const signs = this.unmapped.follow(
+        this.signs,
+        now,
+        previous.sightings,
+        movedM,
       );
-      entry = {
-        arc,
-        alongM: -Infinity,
-        signs: reader.across(atEnd, before.arc, arc),
-      };
-    } else {
-      const behind = reader.behind(arc, fromM, this.known, 'all');
+      if (signs !== this.signs) this.lastOnRoad = null;
+      this.signs = signs;
+    }
+    this.previous = { now, around: reader.around, sightings };
+    return this.signs;
+  }
+
+  private at({ trail, alongM }: Place, reader: SignReader): Known {
+    let checkpoint = this.checkpoint(trail, reader);
+    // It keeps up with the vehicle, because the cells behind are let go.
+    if (alongM > checkpoint.alongM + 2 * WELL_BEHIND_M) {
+      checkpoint = reader.onTo(checkpoint, alongM - WELL_BEHIND_M);
+      this.checkpoints.set(trail, checkpoint);
+    }
+    return reader.onTo(checkpoint, alongM);
+  }
+
+  private checkpoint(trail: Trail, reader: SignReader): Known {
+    let known = this.checkpoints.get(trail);
+    if (known) return known;
+    const { arc, previous, fromM } = trail;
+    if (!previous) {
+      const behind = reader.behind(arc, fromM, this.lastOnRoad);
       const signs =
         behind.populated === null
           ? { ...this.signs, last: behind.last }
           : behind;
-      entry = { arc, alongM: fromM, signs };
+      known = { arc, alongM: fromM, signs };
+    } else if (previous.arc.sameAs(arc)) {
+      known = { ...this.checkpoint(previous, reader), arc };
+    } else {
+      known = reader.into(this.checkpoint(previous, reader), arc);
     }
-    this.onEntry.set(trail, entry);
-    return entry;
+    this.checkpoints.set(trail, known);
+    return known;
   }
 
-  /** Where no road is known, a sign is passed when it goes from ahead to behind. */
-  private followHeading(now: Situation): void {
-    const { position, odometerM } = now;
-    const headingDeg = now.headingDeg ?? 0;
-    const turnedOff = this.headings.some(
-      old => angleBetween(old.headingDeg ?? 0, headingDeg) >= TURN_OFF_DEG,
-    );
-    if (turnedOff) this.signs = expired(this.signs);
-    this.headings = this.headings.filter(
-      old =>
-        !turnedOff &&
-        old.odometerM < odometerM &&
-        old.odometerM > odometerM - TURN_OFF_M,
-    );
-    this.headings.push(now);
-
-    const movedM = odometerM - (this.previous?.odometerM ?? odometerM);
-    this.inSight.forEach(({ hazard, distanceM: aheadM }) => {
-      const passed =
-        setsLimit(hazard) &&
-        aheadM <= movedM + VERGE_M &&
-        angleBetween(headingDeg, bearingDeg(position, hazard)) >= 90;
-      if (passed) this.signs = afterSign(this.signs, hazard);
+  /** New data may add, correct or withdraw a sign that is already behind. */
+  private readAgain(place: Place, reader: SignReader, starting: boolean): void {
+    const { arc, alongM, signs } = this.at(place, reader);
+    const last =
+      reader.stillStanding(signs.last, arc.line.pointAt(alongM)) ??
+      reader.limitSignBehind(arc, alongM);
+    const zoned =
+      starting && signs.populated === null
+        ? reader.behind(arc, alongM, null)
+        : signs;
+    this.checkpoints.set(place.trail, {
+      arc,
+      alongM,
+      signs: { ...zoned, last },
     });
   }
 }

@@ -1,16 +1,14 @@
 import type { Situation } from '../alerts/locator';
-import { breaks } from '../alerts/speeding';
 import type { Alert, DriveState } from '../alerts/types';
 import type { Rules } from './inForce';
-import { GAP_M, isFleeting, type Run } from './runs';
+import { isFleeting, SHOWN_M, type Run } from './runs';
+import { breaks } from './speeding';
 
 const SLOW_DOWN_S = 10;
-const SHOWN_M = 500;
+/** Any later, and the limit's own announcement does the job. */
+const TOO_LATE_S = 2;
 /** Two warnings of one figure, for points this close together, are about the same point. */
 const SAME_POINT_M = 150;
-
-/** Limits are read this far ahead: to where they are shown, and enough beyond to tell whether they last. */
-export const LIMITS_AHEAD_M = SHOWN_M + GAP_M;
 
 /** The steps down ahead, each lower than all before it. */
 function stepsDown(runs: readonly Run[], held: Rules): Run[] {
@@ -37,7 +35,7 @@ export class SlowDown {
     { speedMps, odometerM, aligned }: Situation,
     runs: readonly Run[],
     held: Rules,
-  ): { nextLimit: DriveState['nextLimit']; alerts: Alert[] } {
+  ): { nextLimit: DriveState['nextLimit']; alert?: Alert } {
     const steps = stepsDown(runs, held);
     const urgent = steps
       .filter(
@@ -47,23 +45,21 @@ export class SlowDown {
       )
       .pop();
     const next = urgent ?? steps[0];
-    if (!next) return { nextLimit: null, alerts: [] };
+    if (!next) return { nextLimit: null };
 
     const kmh = next.ceilingKmh;
     const distanceM = Math.max(0, next.startM);
     const atM = odometerM + distanceM;
     const { warned } = this;
     const told = warned && kmh >= warned.kmh && atM < warned.atM + SAME_POINT_M;
-    const alerts: Alert[] = [];
-    if (urgent && aligned && !told) {
-      this.warned = { kmh, atM };
-      alerts.push({
-        type: 'slow_down',
-        hazard: next.sign,
-        distanceM,
-        spoken: true,
-      });
+    const nextLimit = { kmh, distanceM };
+    if (!urgent || !aligned || told || distanceM < TOO_LATE_S * speedMps) {
+      return { nextLimit };
     }
-    return { nextLimit: { kmh, distanceM }, alerts };
+    this.warned = { kmh, atM };
+    return {
+      nextLimit,
+      alert: { type: 'slow_down', hazard: next.sign, distanceM, spoken: true },
+    };
   }
 }

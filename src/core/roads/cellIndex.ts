@@ -1,8 +1,8 @@
 import type { Grid } from '../geo/grid';
 import type { Bounds } from '../geo/point';
 
-/** Tiles are about 110 m a side: a city block. */
-const TILES_PER_DEGREE = 1000;
+/** Tiles along each side of a cell. A road cell's are then about a city block. */
+const SIDE = 20;
 
 function boundsOf(grid: Grid, cell: number): Bounds {
   const { lat, lon } = grid.centreOf(cell);
@@ -20,17 +20,16 @@ class Tiles<Item> {
   /** South, west, north, east of each item. */
   private readonly boxes: Float64Array;
   private readonly tiles: (number[] | undefined)[];
-  private readonly side: number;
+  private readonly perDegree: number;
 
   constructor(
     private readonly cell: Bounds,
     private readonly items: readonly Item[],
     coordsOf: (item: Item) => readonly number[],
   ) {
-    const side = Math.round((cell.north - cell.south) * TILES_PER_DEGREE);
     const boxes = new Float64Array(4 * items.length);
-    const tiles = new Array<number[] | undefined>(side * side);
-    this.side = side;
+    const tiles = new Array<number[] | undefined>(SIDE * SIDE);
+    this.perDegree = SIDE / (cell.north - cell.south);
     this.boxes = boxes;
     this.tiles = tiles;
     for (let i = 0; i < items.length; i++) {
@@ -56,20 +55,30 @@ class Tiles<Item> {
       const lastColumn = this.tile(east - cell.west);
       for (let row = this.tile(south - cell.south); row <= lastRow; row++) {
         for (let column = firstColumn; column <= lastColumn; column++) {
-          (tiles[row * side + column] ??= []).push(i);
+          (tiles[row * SIDE + column] ??= []).push(i);
         }
       }
     }
   }
 
+  contains({ south, west, north, east }: Bounds): boolean {
+    const { cell } = this;
+    return (
+      south > cell.south &&
+      north < cell.north &&
+      west > cell.west &&
+      east < cell.east
+    );
+  }
+
   collect({ south, west, north, east }: Bounds, found: Item[]): void {
-    const { boxes, cell, items, side, tiles } = this;
+    const { boxes, cell, items, tiles } = this;
     const lastRow = this.tile(north - cell.south);
     const firstColumn = this.tile(west - cell.west);
     const lastColumn = this.tile(east - cell.west);
     for (let row = this.tile(south - cell.south); row <= lastRow; row++) {
       for (let column = firstColumn; column <= lastColumn; column++) {
-        const tile = tiles[row * side + column];
+        const tile = tiles[row * SIDE + column];
         if (!tile) continue;
         for (let i = 0; i < tile.length; i++) {
           const box = 4 * tile[i]!;
@@ -88,8 +97,8 @@ class Tiles<Item> {
   }
 
   private tile(degreesIntoCell: number): number {
-    const tile = (degreesIntoCell * TILES_PER_DEGREE) | 0;
-    return tile < 0 ? 0 : tile < this.side ? tile : this.side - 1;
+    const tile = (degreesIntoCell * this.perDegree) | 0;
+    return tile < 0 ? 0 : tile < SIDE ? tile : SIDE - 1;
   }
 }
 
@@ -102,6 +111,8 @@ export class CellIndex<Item> {
   revision = 0;
   private readonly cells = new Map<number, Tiles<Item>>();
   private readonly searched = new Set<number>();
+  /** Most searches fall in the same cell as the one before. */
+  private latest: Tiles<Item> | undefined;
 
   constructor(
     private readonly grid: Grid,
@@ -109,6 +120,7 @@ export class CellIndex<Item> {
   ) {}
 
   set(cell: number, items: readonly Item[] | null): void {
+    this.latest = undefined;
     if (items) {
       const bounds = boundsOf(this.grid, cell);
       this.cells.set(cell, new Tiles(bounds, items, this.coordsOf));
@@ -123,10 +135,14 @@ export class CellIndex<Item> {
 
   search(bounds: Bounds): Item[] {
     const found: Item[] = [];
-    const cells = this.grid.cellsIn(bounds);
-    for (let i = 0; i < cells.length; i++) {
-      this.searched.add(cells[i]!);
-      this.cells.get(cells[i]!)?.collect(bounds, found);
+    if (this.latest?.contains(bounds)) {
+      this.latest.collect(bounds, found);
+      return found;
+    }
+    for (const cell of this.grid.cellsIn(bounds)) {
+      this.searched.add(cell);
+      this.latest = this.cells.get(cell);
+      this.latest?.collect(bounds, found);
     }
     return found;
   }

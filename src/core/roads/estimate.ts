@@ -25,9 +25,8 @@ const CORNER_M = 2;
 const CORNER_CUT_M = 12;
 /** Errors have heavier tails than a bell curve: these are Student's t degrees of freedom. */
 const TAILS = 5;
-const ROBUST = 3;
 /** Drift comes and goes, so an offset that stays counts a little more for each second. */
-const STEADY_OFFSET_PER_S = 0.02;
+const STEADY_OFFSET_PER_S = 0.012;
 
 const surprise = (squaredDeviations: number): number =>
   ((TAILS + 1) / 2) * Math.log(1 + squaredDeviations / TAILS);
@@ -160,7 +159,7 @@ export class Estimate {
     const squaredDeviations = (miss * miss) / variance;
     // The wilder a measurement, the less it moves the estimate.
     const weight =
-      Math.min(1, (TAILS + ROBUST) / (TAILS + squaredDeviations)) / variance;
+      Math.min(1, (TAILS + 3) / (TAILS + squaredDeviations)) / variance;
     const gainA = withA * weight;
     const gainE = withE * weight;
     const gainN = withN * weight;

@@ -1,5 +1,6 @@
 import type { Arc } from './graph';
 import { angleBetween } from './line';
+import { endOf, type Leg } from './path';
 import { ROAD_CLASSES } from './road';
 import { rankOf } from './straightOn';
 
@@ -32,4 +33,12 @@ export function isMainJunction(from: Arc, to: Arc | undefined): boolean {
       !halvesOfOneRoad(arm, from.reverse) &&
       !(to && halvesOfOneRoad(arm, to)),
   );
+}
+
+export function nextJunctionM(path: readonly Leg[]): number | null {
+  const leg = path.find(
+    ({ arc }, i) =>
+      arc.exits.length > 1 && isMainJunction(arc, path[i + 1]?.arc),
+  );
+  return leg ? Math.max(0, endOf(leg)) : null;
 }

@@ -10,14 +10,14 @@ const MOST_GUESSES = 8;
 /** A guess this much worse than the best is dropped. */
 const HOPELESS = 11;
 /** Being on a road that no guess leads to: a U-turn, an unmapped link, or an earlier mistake. */
-const LEAP = 8;
-const TURN = 2;
+const LEAP = 6.5;
+const TURN = 1.7;
 /** For each class that a turn goes down, and each that a road leapt to is below the largest. */
 const LOWER_CLASS = 0.25;
 const MINOR_ROAD = 0.12;
 /** What tells an elevated expressway from the street beneath: few drive over 80 km/h on the street. */
 const STREET_MPS = 22;
-const TOO_FAST_PER_M = 0.03;
+const TOO_FAST_PER_M = 0.05;
 // Drivers do break bans and maps do get them wrong, so these are costs and not walls.
 const ENTER_CLOSED = 2;
 const ENTER_WRONG_WAY = 5;
@@ -170,13 +170,18 @@ export class Matcher {
     }
 
     this.sinceLeapM += motion.travelledM;
-    if (round.leastCost > POOR_FIT || this.sinceLeapM > LEAP_EVERY_M) {
+    const lost = round.guesses.length === 0;
+    const doubtful =
+      round.leastCost > POOR_FIT || this.sinceLeapM > LEAP_EVERY_M;
+    if (lost || (doubtful && motion.headingDeg !== null)) {
+      // However badly one fix fits, it takes a second for a leap to win.
+      const cost = lost ? 0 : Math.max(LEAP, round.leastCost + 1);
       this.sinceLeapM = 0;
       this.graph
         .near(motion, searchRadiusM(motion))
         .forEach(({ arc, foot }) => {
-          round.leapTo(arc, foot.alongM, LEAP);
-          round.leapTo(arc.reverse, arc.line.lengthM - foot.alongM, LEAP);
+          round.leapTo(arc, foot.alongM, cost);
+          round.leapTo(arc.reverse, arc.line.lengthM - foot.alongM, cost);
         });
     }
 
@@ -203,7 +208,9 @@ export class Matcher {
     this.guesses = this.guesses.flatMap(guess => {
       const arc = this.graph.current(guess.trail.arc);
       const fromM = guess.estimate.alongM;
-      return arc ? { ...guess, trail: { arc, fromM, previous: null } } : [];
+      return arc
+        ? { ...guess, trail: { arc, fromM, previous: guess.trail } }
+        : [];
     });
   }
 }

@@ -130,6 +130,8 @@ export function standsOnRoute(
   route: Line,
   foot: Foot,
 ): boolean {
+  const atAnEnd = foot.alongM === 0 || foot.alongM >= route.lengthM;
+  if (atAnEnd && !foot.abreast) return false;
   const spot = route.pointAt(foot.alongM);
   const under = graph.running(spot, ROUTE_SLACK_M, foot.bearingDeg);
   if (under.length === 0) return isUncontested(graph, hazard, foot);

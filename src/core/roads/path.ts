@@ -1,7 +1,7 @@
 import type { Arc } from './graph';
 import type { Branch } from './straightOn';
 
-/** The arcs that a vehicle has driven, latest first. */
+/** The arcs that a vehicle has driven, latest first. An arc comes twice running if its cell was loaded again. */
 export interface Trail {
   arc: Arc;
   /** Where on the arc it was first placed. */
@@ -25,13 +25,16 @@ export interface Leg {
   belief: number;
 }
 
+export const endOf = ({ arc, startM }: Leg): number =>
+  startM + arc.line.lengthM;
+
 /** The ways on from a leg, likeliest first. `approach` is the last arc that was not on a roundabout. */
 export type WaysOn = (leg: Leg, approach: Arc | null) => readonly Branch[];
 
 /** A path less likely than this is not followed. */
 const LEAST_BELIEF = 0.03;
 /** Both branches of a fork are followed only where there is little to choose between them. */
-const EVEN_FORK = 0.45;
+const EVEN_FORK = 0.3;
 const LEAST_FORKING = 0.2;
 /** Ends a path that goes round and round. */
 const MOST_LEGS = 120;
@@ -63,12 +66,14 @@ export function pathsFrom(
     paths.push(path);
     while (path.length < MOST_LEGS) {
       const { arc, belief } = leg;
-      const startM = leg.startM + arc.line.lengthM;
+      const startM = endOf(leg);
       if (startM > horizonM) break;
       if (!arc.road.roundabout) approach = arc;
       const branches = waysOn(leg, approach);
       const main = branches[0];
-      if (!main || main.arc === path[0]!.arc) break;
+      const hasCircled =
+        main?.arc.road.roundabout && path.some(old => old.arc === main.arc);
+      if (!main || hasCircled) break;
       for (let other = 1; other < branches.length; other++) {
         const fork = branches[other]!;
         if (fork.share < EVEN_FORK * main.share || belief < LEAST_FORKING)

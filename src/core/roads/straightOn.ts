@@ -19,17 +19,19 @@ const RAMP_DEG = 25;
 /** Each such step makes a way on e times less likely. */
 const DOUBT_DEG = 10;
 
-/** Where even the likeliest way on veers this much and there is another, it is anyone's guess. */
-const VEER_DEG = 38;
-const VEER_SHARE = 0.45;
-const ACROSS_SHARE = 1;
+/** Where even the likeliest way on veers this much, or is on a roundabout, a comparable road is as good a guess. */
+const VEER_DEG = 33;
+const VEER_SHARE = 0.4;
+const COMPARABLE_CLASSES = 2;
+/** Drivers slow down for a roundabout and may leave by any exit, so what lies beyond it can wait. */
+const ACROSS_SHARE = 0.15;
 
 /** More pieces than any real roundabout has. */
 const RING_ARCS = 40;
 
 export interface Branch {
   arc: Arc;
-  /** How likely it is beside the likeliest branch, whose share is 1. */
+  /** How much of the belief in a path carries on along it: 1 for a plain straight on. */
   share: number;
 }
 
@@ -55,24 +57,30 @@ function reluctanceDeg(from: Arc, to: Arc, turnDeg: number): number {
 
 /** Those of the exits that count as straight on, likeliest first. */
 function weigh(from: Arc, exits: readonly Arc[]): Branch[] {
-  const { endDeg } = from;
-  const branches: Branch[] = [];
+  const { endDeg, road } = from;
+  const options: { arc: Arc; turnDeg: number; costDeg: number }[] = [];
   exits.forEach(arc => {
     const turnDeg = angleBetween(endDeg, arc.startDeg);
-    if (turnDeg > (oneRoad(from.road, arc.road) ? BEND_DEG : STRAIGHT_DEG))
-      return;
-    const share = Math.exp(-reluctanceDeg(from, arc, turnDeg) / DOUBT_DEG);
-    branches.push({ arc, share });
+    if (
+      turnDeg <= STRAIGHT_DEG ||
+      (turnDeg <= BEND_DEG && oneRoad(road, arc.road))
+    ) {
+      options.push({
+        arc,
+        turnDeg,
+        costDeg: reluctanceDeg(from, arc, turnDeg),
+      });
+    }
   });
-  if (branches.length > 1) branches.sort((a, b) => b.share - a.share);
-  const hasChoice =
-    exits.filter(arc => rankOf(arc.road) <= rankOf(from.road) + 2).length > 1;
-  return branches.map(({ arc, share }) => {
-    const veers = hasChoice && angleBetween(endDeg, arc.startDeg) > VEER_DEG;
-    return {
-      arc,
-      share: (share / branches[0]!.share) * (veers ? VEER_SHARE : 1),
-    };
+  options.sort((a, b) => a.costDeg - b.costDeg);
+  const tempts = (arc: Arc) =>
+    rankOf(arc.road) <= rankOf(road) + COMPARABLE_CLASSES;
+  return options.map(({ arc, turnDeg, costDeg }) => {
+    const veers =
+      (turnDeg > VEER_DEG || road.roundabout) &&
+      exits.some(other => other !== arc && tempts(other));
+    const share = Math.exp((options[0]!.costDeg - costDeg) / DOUBT_DEG);
+    return { arc, share: veers ? share * VEER_SHARE : share };
   });
 }
 
@@ -106,15 +114,19 @@ export class StraightOn {
    * On a roundabout they depend on `approach`, the arc that led onto it.
    */
   from(arc: Arc, approach: Arc | null = null): readonly Branch[] {
+    let branches = this.branches.get(arc);
+    if (!branches) this.branches.set(arc, (branches = this.choose(arc)));
     if (arc.road.roundabout && approach) {
       const exit = this.across(approach);
       const next =
         exit && (arc.exits.includes(exit) ? exit : roundTheRing(arc));
       if (next) return [{ arc: next, share: next === exit ? ACROSS_SHARE : 1 }];
     }
-    let branches = this.branches.get(arc);
-    if (!branches) this.branches.set(arc, (branches = this.choose(arc)));
     return branches;
+  }
+
+  knows(arc: Arc): boolean {
+    return this.branches.has(arc);
   }
 
   /** Whether going from one arc to the next is staying on a road, as against turning off it. */
