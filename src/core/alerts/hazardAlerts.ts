@@ -93,6 +93,8 @@ export class HazardAlerts {
       const due =
         isBelieved(pass, sighting.belief, now.timeMs) &&
         now.aligned &&
+        // At rest, drift can carry a vehicle into a side street and under its signs.
+        (now.speedMps > 0 || hazard.kind !== 'sign') &&
         !setsLimit(hazard) &&
         distanceM <= alertDistanceM(hazard, now.speedMps, cameraWarnM);
       const near = hazard.kind === 'camera' && distanceM <= CAMERA_NEAR_M;

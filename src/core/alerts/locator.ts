@@ -84,8 +84,10 @@ export class Locator {
     if (this.isOffMap()) places = [];
     this.odometerM += motion.travelledM;
 
+    // A phone that has never moved may be indoors: it is shown where it is.
+    const onRoute = routeM === null ? null : route?.line;
     const line =
-      places[0]?.trail.arc.line ?? (routeM === null ? null : route?.line);
+      this.headingDeg === null ? null : (places[0]?.trail.arc.line ?? onRoute);
     const alongM = places[0]?.alongM ?? routeM ?? 0;
     return {
       timeMs: motion.timeMs,

@@ -3,7 +3,7 @@ import { binds, closesRoad, isSizeLimit } from '../hazards/binds';
 import type { Hazard } from '../hazards/hazard';
 import { angleBetween, Line, SAME_WAY_DEG } from '../roads/line';
 import { VERGE_M } from '../roads/ownership';
-import type { Leg } from '../roads/path';
+import { EVEN_FORK, type Leg } from '../roads/path';
 import { HEADING_DEG, type Situation } from './locator';
 import type { Mark } from './roadside';
 import type { Surroundings } from './surroundings';
@@ -56,19 +56,20 @@ class Sightings {
     }
   }
 
+  /** A size limit up a side road is only shown, but a rider is told of an expressway ramp that forks off. */
   addSideRoads(path: readonly Leg[], withinM: number): void {
+    const { roadside, straightOn } = this.around;
     path.forEach(({ arc, startM, belief }, i) => {
       const endM = startM + arc.line.lengthM;
       if (endM > withinM || endM < 0) return;
-      this.around.roadside.justBeyond(arc).forEach(mark => {
+      roadside.justBeyond(arc).forEach(mark => {
         if (mark.arc === path[i + 1]?.arc || this.found.has(mark.hazard))
           return;
-        this.add(
-          mark.hazard,
-          endM + mark.alongM,
-          belief,
-          isSizeLimit(mark.hazard),
-        );
+        const isEvenFork = straightOn
+          .from(arc)
+          .some(branch => branch.arc === mark.arc && branch.share >= EVEN_FORK);
+        const sideRoad = isSizeLimit(mark.hazard) && !isEvenFork;
+        this.add(mark.hazard, endM + mark.alongM, belief, sideRoad);
       });
     });
   }

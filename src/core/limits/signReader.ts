@@ -77,7 +77,10 @@ export class SignReader {
   /** What a driver would have passed who came along this road to a spot, from `known` if that is on the way. */
   behind(arc: Arc, alongM: number, known: Known | null): Signs {
     const arcs = this.roadBehind(arc, (_, first) => !known?.arc.sameAs(first));
-    return this.read(arcs, alongM, known?.arc.sameAs(arcs[0]!) ? known : null);
+    const isOnTheWay =
+      known?.arc.sameAs(arcs[0]!) &&
+      (arcs.length > 1 || known.alongM < alongM + VERGE_M);
+    return this.read(arcs, alongM, isOnTheWay ? known : null);
   }
 
   /** The same for the limit alone, which needs no search beyond the last junction. */

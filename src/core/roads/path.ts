@@ -34,7 +34,7 @@ export type WaysOn = (leg: Leg, approach: Arc | null) => readonly Branch[];
 /** A path less likely than this is not followed. */
 const LEAST_BELIEF = 0.03;
 /** Both branches of a fork are followed only where there is little to choose between them. */
-const EVEN_FORK = 0.3;
+export const EVEN_FORK = 0.3;
 const LEAST_FORKING = 0.2;
 /** Ends a path that goes round and round. */
 const MOST_LEGS = 120;

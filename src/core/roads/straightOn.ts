@@ -133,6 +133,12 @@ export class StraightOn {
   continues(from: Arc, to: Arc): boolean {
     if (from.edge.wayId === to.edge.wayId) return true;
     if (from.road.link !== to.road.link) return false;
+    // Where a side street meets a one-way road, the only way on is still a turn.
+    const isJunction = from.exits.some(
+      arc => arc !== to && !isDriveway(from, arc),
+    );
+    if (isJunction && angleBetween(from.endDeg, to.startDeg) > BEND_DEG)
+      return false;
     return this.from(from).some(
       ({ arc }, i) => arc === to && (i === 0 || sameName(from.road, to.road)),
     );

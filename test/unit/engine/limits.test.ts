@@ -263,6 +263,21 @@ test('a posted limit outlasts the start and the end of a median', () => {
   ).toEqual([60]);
 });
 
+test('turning from an alley into a one-way road swaps the alley’s sign for the road’s', () => {
+  const alley = [
+    [400, 1000],
+    [0, 1000],
+  ];
+  const scene = {
+    ways: [
+      way(north(0, 1000, 2000), ONE_WAY),
+      way(alley, { class: 'residential' }),
+    ],
+    hazards: [limit(60, 500), limit(20, [300, 1003], { bearingDeg: 270 })],
+  };
+  expect(changes(drive(scene, [...alley, [0, 1500]], 20))).toEqual([20, 60]);
+});
+
 test('a ramp’s limit ends where it joins the expressway', () => {
   const ramp = [
     [200, 400],
