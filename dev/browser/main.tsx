@@ -5,6 +5,7 @@ import { runSimulator, useSimulator } from '../simulator/drive';
 import { parkedAt } from '../simulator/motion';
 import { config } from './config';
 import { controls } from './controls';
+import { useDisplay } from './device/state';
 import { Panel } from './panel/Panel';
 import { browserServices } from './services';
 import { Phone } from './system/Phone';
@@ -30,6 +31,11 @@ function mountPanel(): void {
   createRoot(root).render(<Panel />);
 }
 
+/** The app recovers from a crashed screen, but a test should fail on one that it did not ask for. */
+function onCaughtError(error: unknown): void {
+  if (!useDisplay.getState().mapBroken) reportError(error);
+}
+
 async function main(): Promise<void> {
   keepPosition();
   // MapLibre draws each letter once, in whatever font has loaded by then.
@@ -37,7 +43,9 @@ async function main(): Promise<void> {
     document.fonts.load(`1em ${family}`),
   );
   await Promise.all([startApp(browserServices), ...loadingFonts]);
-  createRoot(document.getElementById('phone')!).render(<Phone />);
+  createRoot(document.getElementById('phone')!, { onCaughtError }).render(
+    <Phone />,
+  );
   mountPanel();
   window.preview = controls;
   await runSimulator();

@@ -43,8 +43,8 @@ function downtown(cells: RoadCells): LatLon {
 /** Builds road data, publishes it to fresh emulators, and serves the app against them. */
 export async function startPreview(options: PreviewOptions) {
   const { osm, bundled } = options;
-  checkPrerequisites();
   const port = await claimPort('the preview', options.port);
+  checkPrerequisites();
   const dir = mkdtempSync(join(tmpdir(), 'vung-lai-'));
   process.once('exit', () => rmSync(dir, { recursive: true, force: true }));
 

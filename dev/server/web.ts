@@ -12,6 +12,8 @@ import { roadTile } from './tiles';
 /** For the libraries' own web builds. Our code has no such twins. */
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 
+const TILE = /^\/(\d\d?)\/(\d{1,6})\/(\d{1,6})$/;
+
 interface Site {
   port: number;
   config: PreviewConfig;
@@ -28,7 +30,7 @@ function mapData({ cells, scenery }: Site): vite.Plugin {
       response.end(JSON.stringify(scenery)),
     );
     middlewares.use(TILES_PATH, ({ url = '' }, response) => {
-      const [, z = NaN, x = NaN, y = NaN] = url.split('/').map(Number);
+      const [, z = 0, x = 0, y = 0] = TILE.exec(url)?.map(Number) ?? [];
       // A wider tile would mean looking up millions of cells.
       if (z >= OVERVIEW_ZOOM) response.end(roadTile(cells, z, x, y));
       else response.writeHead(404).end();

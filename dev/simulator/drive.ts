@@ -52,9 +52,10 @@ function tick(): void {
 
   // A parked vehicle lets a clock that fell behind catch up with the server's.
   tickClock(next ? 0 : Date.now(), nowMs => {
-    const { ageMs, progress: _, ...reading } = moment;
-    if (gps && ageMs !== null)
-      fixes.emit({ ...reading, timeMs: nowMs - ageMs });
+    const { lat, lon, speedMps, courseDeg, accuracyM, ageMs } = moment;
+    if (!gps || ageMs === null) return;
+    const timeMs = nowMs - ageMs;
+    fixes.emit({ lat, lon, timeMs, speedMps, courseDeg, accuracyM });
   });
 }
 

@@ -38,18 +38,14 @@ const stageOf = (
   viewport: ViewportSize,
   prefix: string,
 ): Stage => ({
-  async openDevice(options) {
-    const device = await Device.open(browser, url, {
+  openDevice: options =>
+    Device.open(browser, url, {
       ...options,
       viewport,
       deviceScaleFactor: 2,
       tiles: true,
-    });
-    await device.page.evaluate(() =>
-      window.preview.display.setState({ framed: true }),
-    );
-    return device;
-  },
+      framed: true,
+    }),
   async shoot(device, name, options) {
     await photograph(device, viewport, `${prefix}-${name}`);
     if (!options?.landscape) return;

@@ -28,10 +28,11 @@ export const PERMISSIONS: {
   },
 };
 
-const store = (change: Partial<PermissionState>) =>
+function store(change: Partial<PermissionState>): void {
   useDevice.setState(device => ({
     permissions: { ...device.permissions, ...change },
   }));
+}
 
 export const changePermissions = (change: Partial<PermissionState>) =>
   awayFromApp(() => store(change));

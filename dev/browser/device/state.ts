@@ -15,6 +15,8 @@ interface Device {
   aloud: boolean;
   /** Off, the map is blank beneath its markers and routes, as when its provider fails. */
   tiles: boolean;
+  /** It has a status bar, a notch and a home bar for the app to stay clear of. */
+  framed: boolean;
 }
 
 /** The phone's own settings, which outlast a restart of the app. */
@@ -32,6 +34,7 @@ export const useDevice = create<Device>()(
       voice: true,
       aloud: true,
       tiles: true,
+      framed: false,
     }),
     { name: 'preview.device', version: 1 },
   ),
@@ -39,8 +42,6 @@ export const useDevice = create<Device>()(
 
 interface Display {
   foreground: boolean;
-  /** It has a status bar, a notch and a home bar for the app to stay clear of. */
-  framed: boolean;
   awake: boolean;
   /** Makes the map throw as it renders. */
   mapBroken: boolean;
@@ -51,7 +52,6 @@ interface Display {
 
 export const useDisplay = create<Display>(() => ({
   foreground: true,
-  framed: false,
   awake: false,
   mapBroken: false,
   bubble: null,

@@ -23,15 +23,15 @@ export const cameraOptions = ({
 });
 
 export const handleOf = (map: MapLibre): MapHandle => ({
-  moveCamera: (camera, duration) =>
-    map.easeTo({ ...cameraOptions(camera), duration, easing: t => t }),
-  fit: ({ west, south, east, north }) =>
-    map
-      .resize()
-      .jumpTo({ bearing: 0, pitch: 0 })
-      .fitBounds([west, south, east, north], {
-        maxZoom: CLOSEST_FIT_ZOOM,
-        animate: false,
-      }),
+  moveCamera(camera, duration) {
+    map.easeTo({ ...cameraOptions(camera), duration });
+  },
+  fit({ west, south, east, north }) {
+    map.resize().jumpTo({ bearing: 0, pitch: 0 });
+    map.fitBounds([west, south, east, north], {
+      maxZoom: CLOSEST_FIT_ZOOM,
+      animate: false,
+    });
+  },
   setPuck: createPuck(map),
 });

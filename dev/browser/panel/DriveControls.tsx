@@ -25,7 +25,7 @@ function PreparedDrives() {
   return (
     <>
       <div className="row">
-        <Select
+        <Select<DriveName>
           label="Prepared drive"
           value={name}
           options={keysOf(DRIVES)}

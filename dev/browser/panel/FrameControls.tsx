@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { useDisplay } from '../device/state';
+import { useDevice } from '../device/state';
 import { Select } from './fields';
 
 const SIZES = ['320 × 568', '390 × 844', '430 × 932'];
@@ -18,11 +18,11 @@ const useFrame = create(
 
 export function FrameControls() {
   const { size, landscape } = useFrame();
-  const framed = useDisplay(display => display.framed);
+  const framed = useDevice(device => device.framed);
 
   useEffect(() => {
     const room = parent.matchMedia(ROOM_FOR_FRAME);
-    const follow = () => useDisplay.setState({ framed: room.matches });
+    const follow = () => useDevice.setState({ framed: room.matches });
     follow();
     room.addEventListener('change', follow);
     return () => room.removeEventListener('change', follow);

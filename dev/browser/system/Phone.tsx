@@ -6,7 +6,7 @@ import {
   type EdgeInsets,
 } from 'react-native-safe-area-context';
 import { AppContent } from '../../../App';
-import { useDisplay } from '../device/state';
+import { useDevice, useDisplay } from '../device/state';
 import { HomeScreen } from './HomeScreen';
 import { PassingNotification } from './Notification';
 import { StatusBar } from './StatusBar';
@@ -29,7 +29,7 @@ function insetsOf(width: number, height: number): EdgeInsets {
 /** The app, and what a phone's system draws around and over it. */
 export function Phone() {
   const { width, height } = useWindowDimensions();
-  const framed = useDisplay(display => display.framed);
+  const framed = useDevice(device => device.framed);
   const foreground = useDisplay(display => display.foreground);
   const { frame, insets } = useMemo(
     () => ({

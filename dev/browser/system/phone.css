@@ -35,6 +35,7 @@
   padding: 0 9%;
   font-size: 13px;
   line-height: 18px;
+  mix-blend-mode: difference;
   pointer-events: none;
 
   > * {

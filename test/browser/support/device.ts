@@ -21,6 +21,8 @@ export interface DeviceOptions {
   online?: boolean;
   /** Drawing them with no GPU is slow, and nothing in the app depends on them. */
   tiles?: boolean;
+  /** With a status bar, a notch and a home bar. */
+  framed?: boolean;
   viewport?: ViewportSize;
   deviceScaleFactor?: number;
 }
@@ -47,7 +49,12 @@ export class Device {
     url: string,
     options: DeviceOptions = {},
   ) {
-    const { onboarded = true, online = true, settings = {} } = options;
+    const {
+      onboarded = true,
+      online = true,
+      tiles = false,
+      framed = false,
+    } = options;
     const page = await browser.newPage({
       viewport: options.viewport ?? { width: 390, height: 844 },
       deviceScaleFactor: options.deviceScaleFactor,
@@ -64,12 +71,12 @@ export class Device {
           version: 1,
         });
       },
-      { online, tiles: options.tiles ?? false, aloud: false },
+      { online, tiles, framed, aloud: false },
     );
     await page.goto(`${url}/phone.html`);
     await page.waitForFunction(() => window.preview);
     // The map would otherwise follow the time of day.
-    await device.changeSettings({ mapTheme: 'day', ...settings });
+    await device.changeSettings({ mapTheme: 'day', ...options.settings });
     if (onboarded) await device.skipOnboarding(options.permissions);
     return device;
   }
