@@ -22,12 +22,20 @@ export function startProgress(label: string, total: number): Progress {
     linewrap: true,
     clearOnComplete: true,
   });
+  let latest = 0;
+  const show = () =>
+    bar.isActive ? bar.update(latest) : bar.start(total, latest);
+  // Work in a child process can go minutes without an update; work in this one blocks timers.
+  const timer = setTimeout(show, QUIET_MS).unref();
   return {
     update(done) {
-      if (bar.isActive) bar.update(done);
-      else if (Date.now() >= showAt) bar.start(total, done);
+      latest = done;
+      if (Date.now() >= showAt) show();
     },
-    stop: () => bar.stop(),
+    stop() {
+      clearTimeout(timer);
+      bar.stop();
+    },
   };
 }
 
