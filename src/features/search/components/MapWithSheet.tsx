@@ -63,10 +63,9 @@ export function MapWithSheet({ title, footer, children, ...mapProps }: Props) {
     [landscape, top, right, left, columnWidth, sheetHeight],
   );
   const { markers, lines } = mapProps;
-  useEffect(
-    () => map.current?.fit(viewOf(markers, lines)),
-    [markers, lines, padding],
-  );
+  useEffect(() => {
+    map.current?.fit(viewOf(markers, lines));
+  }, [markers, lines, padding]);
 
   return (
     <View style={styles.screen}>
