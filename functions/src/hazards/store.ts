@@ -6,7 +6,9 @@ import { emptyHead, type Revision } from './revise';
 
 /** Several times the whole country. A page never changes, so a copy is never stale. */
 const CACHE_BYTES = 48_000_000;
-const cache = new LRUCache<string, Entry[]>({ maxSize: CACHE_BYTES });
+export const pageCache = new LRUCache<string, Entry[]>({
+  maxSize: CACHE_BYTES,
+});
 
 export const headDoc = () => db().doc('hazardHead/current');
 export const pageDocs = () => db().collection('hazardPages');
@@ -26,11 +28,11 @@ export async function openPublished(
   return {
     head,
     async readPage({ id, bytes }) {
-      const cached = cache.get(id);
+      const cached = pageCache.get(id);
       if (cached) return cached;
       const page = await transaction.get(pageDocs().doc(id));
       const entries: Entry[] = JSON.parse(page.get('text'));
-      cache.set(id, entries, { size: bytes });
+      pageCache.set(id, entries, { size: bytes });
       return entries;
     },
   };

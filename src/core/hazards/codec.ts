@@ -1,28 +1,29 @@
-import { fromByteArray, toByteArray } from 'base64-js';
 import { VEHICLE_CATEGORIES } from '../vehicles/vehicles';
 import {
   CAMERA_SUBTYPES,
   HAZARD_KINDS,
-  makeHazard,
   SIGN_SUBTYPES,
   type Hazard,
   type HazardKind,
   type HazardSubtype,
 } from './hazard';
 
+// Hermes has both, but React Native's types leave them out.
+declare function atob(base64: string): string;
+declare function btoa(bytes: string): string;
+
 /*
  * A block is some hazards of one grid cell, as the JSON text
  * [format, south, west, details[], stamps[], base64 of records].
  * A record is the id (16 bytes), kind and subtype (1), then five 16-bit numbers:
  * millionths of a degree north and east of the corner, the bearing, and its
- * places in `details` and `stamps`. That is about as small as gzip would make
- * it, and a phone stores it as it arrives, with nothing to inflate.
+ * places in `details` and `stamps`. That is an eighth of the size of plain JSON,
+ * so a phone stores it as it arrives.
  */
 const FORMAT = 1;
+const ID_BYTES = 16;
 const RECORD_BYTES = 27;
-const [ID_BYTES, TYPE, LAT, LON, BEARING, DETAILS, STAMP] = [
-  16, 16, 17, 19, 21, 23, 25,
-];
+const [TYPE, LAT, LON, BEARING, DETAILS, STAMP] = [16, 17, 19, 21, 23, 25];
 const NO_BEARING = 360;
 const STEPS_PER_DEGREE = 1e6;
 const SUBTYPES_PER_KIND = 32;
@@ -39,19 +40,24 @@ const SUBTYPES: Record<HazardKind, readonly HazardSubtype[]> = {
 const BLOCK_HAZARDS = 500;
 
 /** Commonest first, as trailing nulls are left out. */
-const DETAIL_FIELDS = [
-  'valueKmh',
-  'restrictHeightM',
-  'restrictWeightT',
-  'restrictWidthM',
-  'limitsByClass',
-  'hours',
-  'name',
-  'feeByClass',
-  'feeByGroup',
-] as const;
+const detailsOf = (hazard: Hazard) =>
+  [
+    hazard.appliesTo.reduce(
+      (bits, name) => bits | (1 << VEHICLE_CATEGORIES.indexOf(name)),
+      0,
+    ),
+    hazard.valueKmh,
+    hazard.restrictHeightM,
+    hazard.restrictWeightT,
+    hazard.restrictWidthM,
+    hazard.limitsByClass,
+    hazard.hours,
+    hazard.name,
+    hazard.feeByClass,
+    hazard.feeByGroup,
+  ] as const;
 
-type Details = [categoryBits: number, ...fields: unknown[]];
+type Details = Partial<ReturnType<typeof detailsOf>>;
 type Stamp = [version: number, updatedAt: number, community?: 1];
 type Block = [number, number, number, Details[], Stamp[], string];
 
@@ -79,25 +85,14 @@ export function asStored(hazard: Hazard): Hazard {
   };
 }
 
-function packDetails(hazard: Hazard): Details {
-  const details: Details = [0];
-  for (const name of hazard.appliesTo) {
-    details[0] |= 1 << VEHICLE_CATEGORIES.indexOf(name);
-  }
-  for (const field of DETAIL_FIELDS) details.push(hazard[field]);
+function packDetails(hazard: Hazard): unknown[] {
+  const details = detailsOf(hazard).slice();
   while (details[details.length - 1] === null) details.pop();
   return details;
 }
 
-const unpackDetails = ([bits, ...values]: Details): Hazard =>
-  makeHazard({
-    ...Object.fromEntries(values.map((value, i) => [DETAIL_FIELDS[i], value])),
-    appliesTo: VEHICLE_CATEGORIES.filter((_, i) => bits & (1 << i)),
-    id: '',
-    kind: 'sign',
-    lat: 0,
-    lon: 0,
-  });
+const categoriesOf = ([bits]: Details) =>
+  bits ? VEHICLE_CATEGORIES.filter((_, i) => bits & (1 << i)) : [];
 
 function writeId(view: DataView, at: number, id: string): void {
   const hex = id.replaceAll('-', '');
@@ -106,21 +101,27 @@ function writeId(view: DataView, at: number, id: string): void {
   }
 }
 
-function readId(bytes: Uint8Array, at: number): string {
-  const parts = [];
-  for (let i = 0; i < ID_BYTES; i++) {
-    if (i === 4 || i === 6 || i === 8 || i === 10) parts.push('-');
-    parts.push(HEX[bytes[at + i]!]);
-  }
-  return parts.join('');
-}
+const hexAt = (bytes: string, at: number) =>
+  HEX[bytes.charCodeAt(at)]! + HEX[bytes.charCodeAt(at + 1)];
+
+const numberAt = (bytes: string, at: number) =>
+  bytes.charCodeAt(at) * 256 + bytes.charCodeAt(at + 1);
+
+const idAt = (bytes: string, at: number) =>
+  [
+    hexAt(bytes, at) + hexAt(bytes, at + 2),
+    hexAt(bytes, at + 4),
+    hexAt(bytes, at + 6),
+    hexAt(bytes, at + 8),
+    hexAt(bytes, at + 10) + hexAt(bytes, at + 12) + hexAt(bytes, at + 14),
+  ].join('-');
 
 /** Keeps each different value once. */
-class Table<T> {
-  readonly values: T[] = [];
+class Table {
+  readonly values: unknown[] = [];
   private readonly places = new Map<string, number>();
 
-  placeOf(value: T): number {
+  placeOf(value: unknown): number {
     const key = JSON.stringify(value);
     const place = this.places.get(key) ?? this.values.push(value) - 1;
     this.places.set(key, place);
@@ -141,8 +142,8 @@ export function inBlocks<T>(items: readonly T[]): T[][] {
 export function encodeBlock(hazards: readonly Hazard[]): string {
   const south = toSteps(Math.min(...hazards.map(hazard => hazard.lat)));
   const west = toSteps(Math.min(...hazards.map(hazard => hazard.lon)));
-  const details = new Table<Details>();
-  const stamps = new Table<Stamp>();
+  const details = new Table();
+  const stamps = new Table();
   const bytes = new Uint8Array(hazards.length * RECORD_BYTES);
   const view = new DataView(bytes.buffer);
 
@@ -167,8 +168,8 @@ export function encodeBlock(hazards: readonly Hazard[]): string {
     west,
     details.values,
     stamps.values,
-    fromByteArray(bytes),
-  ] satisfies Block);
+    btoa(String.fromCharCode(...bytes)),
+  ]);
 }
 
 /** Throws on a text that is damaged or of another format. */
@@ -176,29 +177,39 @@ export function decodeBlock(text: string): Hazard[] {
   const [format, south, west, details, stamps, records]: Block =
     JSON.parse(text);
   if (format !== FORMAT) throw new Error('Unknown format of hazard block.');
-  const templates = details.map(unpackDetails);
-  const bytes = toByteArray(records);
-  const view = new DataView(bytes.buffer);
+  const categories = details.map(categoriesOf);
+  const bytes = atob(records);
+  if (bytes.length % RECORD_BYTES) throw new Error('Damaged hazard block.');
 
   const hazards: Hazard[] = [];
   for (let at = 0; at < bytes.length; at += RECORD_BYTES) {
-    const type = view.getUint8(at + TYPE);
+    const type = bytes.charCodeAt(at + TYPE);
     const kind = HAZARD_KINDS[Math.floor(type / SUBTYPES_PER_KIND)];
     const subtype = kind && SUBTYPES[kind][type % SUBTYPES_PER_KIND];
     // A type of sign that is newer than this app.
     if (!kind || subtype === undefined) continue;
-    const template = templates[view.getUint16(at + DETAILS)];
-    const stamp = stamps[view.getUint16(at + STAMP)];
-    if (!template || !stamp) throw new Error('Damaged hazard block.');
-    const bearing = view.getUint16(at + BEARING);
+    const place = numberAt(bytes, at + DETAILS);
+    const fields = details[place];
+    const stamp = stamps[numberAt(bytes, at + STAMP)];
+    if (!fields || !stamp) throw new Error('Damaged hazard block.');
+    const bearing = numberAt(bytes, at + BEARING);
     hazards.push({
-      ...template,
-      id: readId(bytes, at),
+      id: idAt(bytes, at),
       kind,
       subtype,
-      lat: (south + view.getUint16(at + LAT)) / STEPS_PER_DEGREE,
-      lon: (west + view.getUint16(at + LON)) / STEPS_PER_DEGREE,
+      lat: (south + numberAt(bytes, at + LAT)) / STEPS_PER_DEGREE,
+      lon: (west + numberAt(bytes, at + LON)) / STEPS_PER_DEGREE,
       bearingDeg: bearing === NO_BEARING ? null : bearing,
+      appliesTo: categories[place]!,
+      valueKmh: fields[1] ?? null,
+      restrictHeightM: fields[2] ?? null,
+      restrictWeightT: fields[3] ?? null,
+      restrictWidthM: fields[4] ?? null,
+      limitsByClass: fields[5] ?? null,
+      hours: fields[6] ?? null,
+      name: fields[7] ?? null,
+      feeByClass: fields[8] ?? null,
+      feeByGroup: fields[9] ?? null,
       version: stamp[0],
       updatedAt: stamp[1],
       source: stamp[2] ? 'community' : 'survey',

@@ -1,4 +1,7 @@
 import type { Storage } from '../../shared/services/device';
+import { createPause } from './pause';
+
+const KEYS_PER_STEP = 500;
 
 /** Null for a row that is missing, unreadable or in another format: all can be fetched again. */
 export async function readIndex<Row extends { format: number; cells: object }>(
@@ -21,7 +24,10 @@ export async function removeOthers(
   inUse: (key: string) => boolean,
 ): Promise<void> {
   const keys = await storage.keys();
-  await storage.remove(
-    keys.filter(key => key.startsWith(prefix) && !inUse(key)),
-  );
+  const isOther = (key: string) => key.startsWith(prefix) && !inUse(key);
+  const pause = createPause();
+  for (let start = 0; start < keys.length; start += KEYS_PER_STEP) {
+    const others = keys.slice(start, start + KEYS_PER_STEP).filter(isOther);
+    await (others.length > 0 ? storage.remove(others) : pause());
+  }
 }

@@ -4,21 +4,7 @@ import { decodeBlock, encodeBlock, inBlocks } from '../../core/hazards/codec';
 import type { Hazard } from '../../core/hazards/hazard';
 import type { Storage } from '../../shared/services/device';
 import { decodeRow, newName, rowKey, type CellRows } from './hazardRows';
-
-/** Half a screen frame. */
-const SLICE_MS = 8;
-
-type Pause = () => Promise<void>;
-
-/** Awaited between steps of long work, it lets fixes and touches through. */
-function createPause(): Pause {
-  let sliceStart = Date.now();
-  return async () => {
-    if (Date.now() - sliceStart < SLICE_MS) return;
-    await new Promise<void>(resolve => setTimeout(resolve, 0));
-    sliceStart = Date.now();
-  };
-}
+import { createPause, type Pause } from './pause';
 
 async function merge(
   rows: readonly (string | null)[],
