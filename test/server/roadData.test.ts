@@ -6,7 +6,7 @@ import { asStored } from '../../src/core/hazards/codec';
 import { createBackend } from '../../src/platform/firebase/backend';
 import { HazardCache } from '../../src/store/roadData/hazardCache';
 import { post } from '../emulators/call';
-import { MemoryStorage } from '../unit/roadData/standIns';
+import { MemoryStorage, UNHEARD } from '../unit/roadData/standIns';
 
 const { FUNCTIONS_URL, FUNCTIONS_LOG, GCLOUD_PROJECT, ROAD_DATA_DIR } =
   process.env;
@@ -20,11 +20,7 @@ afterAll(() => {
 });
 
 test("every built hazard reaches the phone's cache through the app's own client", async () => {
-  const cache = new HazardCache(new MemoryStorage(), backend, {
-    onChange() {},
-    onProgress() {},
-    onDamage() {},
-  });
+  const cache = new HazardCache(new MemoryStorage(), backend, UNHEARD);
   await cache.sync();
 
   const built = readHazards(ROAD_DATA_DIR).map(asStored);

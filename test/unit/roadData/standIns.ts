@@ -13,6 +13,8 @@ import { roadDataRequests } from '../../../src/core/api/roadData';
 import type { Storage } from '../../../src/shared/services/device';
 import type { Backend } from '../../../src/shared/services/remote';
 
+export const UNHEARD = { onChange() {}, onProgress() {}, onDamage() {} };
+
 /** A disk that writes a row at a time, so that a failure can fall inside a batch. */
 export class MemoryStorage implements Storage {
   /** Called before each row is written or removed. Throw to fail there. */
