@@ -1,11 +1,14 @@
 import { travel } from '../geo/point';
 import type { Line } from '../roads/line';
-import { driveOn, pathsFrom, type Leg } from '../roads/path';
+import { driveOn, pathsFrom, type Leg, type Place } from '../roads/path';
 import type { Situation } from './locator';
 import type { Surroundings } from './surroundings';
 
 /** The road this near is always read at once. */
 const AT_ONCE_M = 150;
+/** The last fix before a tunnel comes within this distance of its mouth. */
+const PORTAL_M = 40;
+const TUNNEL_BELIEF = 0.02;
 
 /**
  * The roads ahead, likeliest first: those under the route, or else those straight on.
@@ -36,6 +39,12 @@ export function pathsAhead(
   );
 }
 
+const isAtTunnel = ({ trail: { arc }, alongM, belief }: Place): boolean =>
+  belief >= TUNNEL_BELIEF &&
+  (arc.road.tunnel ||
+    (arc.line.lengthM - alongM <= PORTAL_M &&
+      arc.exits.some(exit => exit.hasTraffic && exit.road.tunnel)));
+
 /** Where the vehicle should be by a later time, if it keeps its speed. Null if its road ends first. */
 export function reckon(
   from: Situation,
@@ -44,8 +53,11 @@ export function reckon(
 ): Situation | null {
   const metres = (from.speedMps * (timeMs - from.timeMs)) / 1000;
   const routeM = from.routeM === null ? null : from.routeM + metres;
-  const [path] = pathsAhead(from, around, metres);
-  const place = path && driveOn(from.places[0]!, path, metres);
+  // Silence is itself a sign that, of the roads guessed at, the vehicle took the one with a tunnel.
+  const start = from.places.find(isAtTunnel) ?? from.places[0];
+  const path =
+    start && pathsAhead({ ...from, places: [start] }, around, metres)[0];
+  const place = start && path && driveOn(start, path, metres);
   const next = {
     ...from,
     timeMs,
