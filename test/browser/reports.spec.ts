@@ -217,8 +217,8 @@ test('a moderator completes a report, then corrects and removes its hazard', asy
     driver.report({ ...sighting, kind: 'change', subtype });
   const nearby = async ({ id }) =>
     (await moderator.call('moderationCase', { id })).nearby;
-  async function publish() {
-    await device.button('Đăng').click();
+  async function publish(label) {
+    await device.button(label).click();
     await device.button('Lái xe').waitFor();
   }
 
@@ -231,7 +231,7 @@ test('a moderator completes a report, then corrects and removes its hazard', asy
   await field(device, 'Tốc độ trên biển').fill('60');
   await choose(device, 'Một số loại xe');
   await device.page.getByRole('checkbox', { name: 'Xe tải nặng' }).click();
-  await publish();
+  await publish('Đăng');
 
   const kept = { appliesTo: ['truck_heavy'], hours: 'Mo-Fr 06:00-09:00' };
   const wrong = await reportChange('incorrect');
@@ -241,13 +241,13 @@ test('a moderator completes a report, then corrects and removes its hazard', asy
   await field(device, 'Tốc độ trên biển').fill('50');
   await choose(device, /^Cảnh báo mới/);
   await choose(device, /^Tốc độ tối đa 60/);
-  await publish();
+  await publish('Cập nhật');
 
   const gone = await reportChange('removed');
   expect(await nearby(gone)).toMatchObject([{ valueKmh: 50, ...kept }]);
   await openCase(device, gone.id);
   await choose(device, /^Tốc độ tối đa 50/);
-  await publish();
+  await publish('Gỡ bỏ');
   expect(await nearby(await reportChange('other'))).toEqual([]);
   await driver.call('deleteAccount');
 });

@@ -76,5 +76,4 @@ export const moderation: Scene = async ({ openDevice, shoot }) => {
   await field(device, 'Tốc độ trên biển').fill('60');
   await field(device, 'Khung giờ').scrollIntoViewIfNeeded();
   await shoot(device, 'review-details');
-  await moderator.call('deleteAccount');
 };

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { HAZARD_GRID } from '../../../core/geo/grid';
-import { boundsAround, distanceM } from '../../../core/geo/point';
+import { boundsAround } from '../../../core/geo/point';
 import type { Hazard } from '../../../core/hazards/hazard';
 import type { MapCamera } from '../../../shared/services/mapView';
 import { onCellsChanged, readHazardCell } from '../../../store/roadData';

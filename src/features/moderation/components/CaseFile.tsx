@@ -61,7 +61,7 @@ export function CaseFile({ item, form, wrong, onChange, onPickTarget }: Props) {
           label={t('reports.review.action')}
           options={ON_EXISTING.map(value => ({
             value,
-            label: t(`reports.review.${value}`),
+            label: t(`reports.review.publish.${value}`),
           }))}
           value={form.action}
           onChange={action => onChange({ action })}

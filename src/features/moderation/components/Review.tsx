@@ -67,9 +67,11 @@ export function Review({ item, onDecided }: Props) {
           />
         )}
         <Button
-          kind={rejecting ? 'danger' : 'primary'}
+          kind={rejecting || form.action === 'remove' ? 'danger' : 'primary'}
           label={
-            rejecting ? t('reports.reject.title') : t('reports.review.publish')
+            rejecting
+              ? t('reports.reject.title')
+              : t(`reports.review.publish.${form.action ?? 'add'}`)
           }
           busy={busy}
           style={styles.button}

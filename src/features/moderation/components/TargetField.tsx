@@ -11,7 +11,7 @@ import { Icon } from '../../../shared/components/Icon';
 import { Row } from '../../../shared/components/Row';
 import { Section } from '../../../shared/components/Section';
 import { Tappable } from '../../../shared/components/Tappable';
-import { colors, space } from '../../../shared/constants/theme';
+import { colors } from '../../../shared/constants/theme';
 import { ANY_VEHICLE, directionText } from '../../reports/wording';
 import type { EditForm } from '../editForm';
 
@@ -29,7 +29,7 @@ function Option({ selected, onPress, ...row }: OptionProps) {
       role="radio"
       aria-checked={selected}
       onPress={onPress}
-      style={[styles.option, selected && styles.selected]}
+      style={selected && styles.selected}
     >
       <Row
         {...row}
@@ -88,6 +88,5 @@ export function TargetField({ sighting, nearby, form, onPick }: Props) {
 }
 
 const styles = StyleSheet.create({
-  option: { paddingRight: space.md },
   selected: { backgroundColor: colors.accentFill },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReportType } from '../../../core/reports/types';
 import { Tappable } from '../../../shared/components/Tappable';
 import { Text } from '../../../shared/components/Text';
@@ -8,15 +8,20 @@ import { SubjectSign } from './SubjectSign';
 
 interface Props<Choice> {
   subjects: readonly Choice[];
+  /** Grows the tiles to fill the screen, for a driver who cannot aim. */
+  fill?: boolean;
   onPick(subject: Choice): void;
 }
 
 export function SubjectTiles<Choice extends ReportType>({
   subjects,
+  fill,
   onPick,
 }: Props<Choice>) {
+  const { height } = useWindowDimensions();
+  const signSize = fill ? Math.min(80, Math.round(height / 12)) : 52;
   return (
-    <View style={styles.grid}>
+    <View style={[styles.grid, fill && styles.filling]}>
       {subjects.map(subject => {
         const title = subjectTitle(subject);
         return (
@@ -24,9 +29,9 @@ export function SubjectTiles<Choice extends ReportType>({
             <Tappable
               aria-label={title}
               onPress={() => onPick(subject)}
-              style={styles.tile}
+              style={[styles.tile, fill && styles.centred]}
             >
-              <SubjectSign subject={subject} size={52} />
+              <SubjectSign subject={subject} size={signSize} />
               <Text variant="label" centered>
                 {title}
               </Text>
@@ -40,6 +45,8 @@ export function SubjectTiles<Choice extends ReportType>({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
+  filling: { flexGrow: 1, alignContent: 'stretch' },
+  centred: { justifyContent: 'center' },
   cell: { width: '33.33%', padding: space.xs },
   tile: {
     flexGrow: 1,

@@ -65,7 +65,7 @@ export function TypeField<Type extends ReportType>({
         value={group}
         onChange={setGroup}
       />
-      <SubjectTiles subjects={typesIn(group)} onPick={onChange} />
+      <SubjectTiles<Type> subjects={typesIn(group)} onPick={onChange} />
     </>
   );
 }
