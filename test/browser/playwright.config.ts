@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './support/chromium';
 
 export default defineConfig({
-  globalSetup: './support/setup.js',
+  globalSetup: './support/setup.ts',
   outputDir: '../../.cache/playwright',
   fullyParallel: true,
   workers: 2,

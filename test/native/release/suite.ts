@@ -86,8 +86,9 @@ export function testRelease(os: string): void {
   test(
     'compiles to Hermes bytecode',
     async () => {
+      // Optimising takes six times as long, and accepts the same code.
       await run(HERMESC, [
-        '-O',
+        '-O0',
         '-w',
         '-emit-binary',
         '-out',
