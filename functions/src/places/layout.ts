@@ -16,14 +16,14 @@ export interface PlaceRow extends FoundPlace {
   road: number | null;
 }
 
-/** Besides its words, a place is indexed under each whole name and these marks. */
+/** Besides its words, a place is indexed under each whole name, and a locality under a mark. */
 export const wholeNameToken = (words: readonly string[]): string =>
   `_${words.join('')}`;
 export const LOCALITY_TOKEN = '#l';
-export const LANDMARK_TOKEN = '#m';
-export const LANDMARK_REACH_KM = 8;
-export const FAR_KNOWN_TOKEN = '#f';
-export const FAR_KNOWN_REACH_KM = 30;
+
+/** The FTS5 tables, each with the least reach in km of the places in it. */
+export const TIERS = { words: 0, landmark_words: 8, far_known_words: 30 };
+export type Tier = keyof typeof TIERS;
 
 /** Squares of about 10 m. */
 const CURVE_BITS = 22;

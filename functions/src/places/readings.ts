@@ -1,8 +1,14 @@
 import { distanceM, type LatLon } from '../../../src/core/geo/point';
 import { fold } from '../../../src/core/locations/fold';
+import { largeCity } from '../../../src/core/locations/locality';
 import { LOCALITY_TOKEN, wholeNameToken, type PlaceRow } from './layout';
 import type { PlaceIndex } from './placeIndex';
-import { withoutAreaTitle, withoutStreetTitle, wordsOf } from './words';
+import {
+  withoutAreaTitle,
+  withoutPlaceTitle,
+  withoutStreetTitle,
+  wordsOf,
+} from './words';
 
 /** One way to understand a text: these words, looked for round this point. */
 export interface Reading {
@@ -20,11 +26,14 @@ const COUNTRY_OR_POSTCODE = /,\s*viet ?nam\s*$|(?<=,.*)\b\d{5,6}\b/g;
 const NEARBY = /\sgan (day|nhat|toi)\s*$/;
 
 function findArea(index: PlaceIndex, words: string[], near: LatLon) {
-  const name = wholeNameToken(withoutAreaTitle(words));
+  const name = withoutAreaTitle(words);
   const remoteness = (area: PlaceRow) => distanceM(near, area) / area.reachKm;
-  return index
-    .nearest(`"${LOCALITY_TOKEN}" "${name}"`, near, NAMESAKES)
-    .sort((a, b) => remoteness(a) - remoteness(b))[0];
+  return (
+    index
+      .nearest(`"${LOCALITY_TOKEN}" "${wholeNameToken(name)}"`, near, NAMESAKES)
+      .sort((a, b) => remoteness(a) - remoteness(b))[0] ??
+    largeCity(name.join(' '))
+  );
 }
 
 /** "Lê Lợi Vũng Tàu" is Lê Lợi, looked for round Vũng Tàu. */
@@ -97,5 +106,11 @@ export function* readingsOf(
       yield shorter;
     }
   }
-  for (const reading of readings) yield* outwardFromHouse(reading);
+  for (const reading of readings) {
+    yield* outwardFromHouse(reading);
+    const words = withoutPlaceTitle(reading.words);
+    // A brand such as Bitexco stands alone; "Bạch Mai" without "bệnh viện" is another place.
+    if (words.length === 1 && reading.words.length > 1)
+      yield { ...reading, words };
+  }
 }

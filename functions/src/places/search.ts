@@ -1,12 +1,7 @@
 import { ApiError } from '../../../src/core/api/errors';
 import { MAX_QUERY_LENGTH, type FoundPlace } from '../../../src/core/api/geo';
 import { distanceM, type LatLon } from '../../../src/core/geo/point';
-import {
-  FAR_KNOWN_TOKEN,
-  LANDMARK_TOKEN,
-  wholeNameToken,
-  type PlaceRow,
-} from './layout';
+import { wholeNameToken, type PlaceRow } from './layout';
 import type { PlaceIndex } from './placeIndex';
 import { fitOf, markedWords, scoreOf } from './rank';
 import { readingsOf, type Reading } from './readings';
@@ -30,20 +25,21 @@ interface Hit {
 
 /** Words hold only letters, digits and slashes, so quoting them keeps FTS5's syntax out of a user's reach. */
 function candidates(index: PlaceIndex, { words, near }: Reading): PlaceRow[] {
-  const allWords = `${words.map(word => `"${word}"`).join(' ')}*`;
+  const terms = words.map(
+    (word, i) => `"${word}"${i === words.length - 1 ? '*' : ''}`,
+  );
+  const allWords = [...new Set(terms)].join(' ');
   const wholeName = `"${wholeNameToken(words)}"`;
   const nearest = index.nearest(allWords, near, NEAREST_CANDIDATES);
-  // Where there are more matches, the near ones must not crowd out an exact name, a landmark or a far city.
-  const others =
-    nearest.length === NEAREST_CANDIDATES
-      ? [
-          wholeName,
-          `"${LANDMARK_TOKEN}" ${allWords}`,
-          `"${FAR_KNOWN_TOKEN}" ${allWords}`,
-        ]
-      : [`${wholeName}*`];
+  if (nearest.length < NEAREST_CANDIDATES) {
+    // The words may have been run together, or split otherwise than in the name.
+    return nearest.concat(index.nearest(`${wholeName}*`, near, MAX_RESULTS));
+  }
+  // Near matches must not crowd out an exact name, a landmark or a far city.
   return nearest.concat(
-    ...others.map(match => index.nearest(match, near, MAX_RESULTS)),
+    index.nearest(wholeName, near, MAX_RESULTS),
+    index.nearestLandmarks(allWords, near, MAX_RESULTS),
+    index.nearestFarKnown(allWords, near, MAX_RESULTS),
   );
 }
 

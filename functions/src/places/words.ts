@@ -94,19 +94,23 @@ export function wordsOf(text: string): string[] {
   return plain ? plain.split(' ') : [];
 }
 
-const AREA_TITLE =
-  /^(thanh pho|tinh|quan|huyen|thi xa|thi tran|phuong|xa) (?=[a-z])/;
+const without = (title: RegExp) => (words: readonly string[]) =>
+  words.join(' ').replace(title, '').split(' ');
 
 /** `quan go vap` is also `go vap`, but `quan 1` is never `1`. */
-export const withoutAreaTitle = (words: readonly string[]): string[] =>
-  words.join(' ').replace(AREA_TITLE, '').split(' ');
+export const withoutAreaTitle = without(
+  /^(thanh pho|tinh|quan|huyen|thi xa|thi tran|phuong|xa) (?=[a-z])/,
+);
 
 /** `duong le loi` is also `le loi`, but `duong 5` is never `5`. */
-export const withoutStreetTitle = (words: readonly string[]): string[] =>
-  words
-    .join(' ')
-    .replace(/^(duong|pho|dai lo) (?!\d+$)/, '')
-    .split(' ');
+export const withoutStreetTitle = without(
+  /^(duong cao toc|cao toc|duong|pho|dai lo) (?!\d+$)/,
+);
+
+/** `toa nha bitexco` is also `bitexco`, but one short syllable is no name. */
+export const withoutPlaceTitle = without(
+  /^(truong|toa nha|chung cu|cong ti|cua hang|sieu thi|khach san|nha hang|benh vien|khu du lich|san bay quoc te|san bay) (?=\S{6}|\S+ \S)/,
+);
 
 /** Undoes Telex or VNI keystrokes that no keyboard turned into marks: `nguyeenx` and `nguye6n4` give `nguyen`. */
 export const withoutKeystrokes = (word: string): string =>

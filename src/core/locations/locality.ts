@@ -17,6 +17,9 @@ const CITIES: readonly [RegExp, LatLon][] = [
   [/^can tho$/, { lat: 10.03, lon: 105.78 }],
 ];
 
+export const largeCity = (foldedName: string): LatLon | undefined =>
+  CITIES.find(([pattern]) => pattern.test(foldedName))?.[1];
+
 /** Ward, district and province. */
 const MAX_PARTS = 3;
 /** No part of a province is further than this from its capital. */
@@ -55,7 +58,7 @@ export async function findLocality(
     const name = bareName(part);
     const wider: LatLon | null = found;
     const point: LatLon | undefined =
-      CITIES.find(([pattern]) => pattern.test(name))?.[1] ??
+      largeCity(name) ??
       (await search(part.trim(), wider ?? near)).find(place =>
         liesIn(place, name),
       );

@@ -28,6 +28,8 @@ beforeAll(async () => {
       'addr:housenumber': '45A',
       'addr:street': 'Đường Lê Lợi',
     })
+    .node('700,900', { building: 'yes', name: 'Bitexco' })
+    .node('800,900', { railway: 'station', name: 'Hà Nội' })
     .node('900,900', { amenity: 'hospital', name: 'Bệnh viện Chợ Rẫy' })
     .node('50,50', { amenity: 'cafe', name: 'Hòa Dương' })
     .node('800,50', { amenity: 'cafe', name: 'Hòa Đường' })
@@ -73,6 +75,8 @@ test.each([
   ['số 45A đường Lê Lợi q1', '45A Đường Lê Lợi'],
   ['12/3/4 le loi', 'Hẻm 12 Lê Lợi'],
   ['q.1', 'Quận 1'],
+  ['toa nha bitexco sai gon', 'Bitexco'],
+  ['ga ha noi', 'Ga Hà Nội'],
   ['ha noi', 'Thành phố Hà Nội'],
   ['hn', 'Thành phố Hà Nội'],
   ['vung t', 'Vũng Tàu'],

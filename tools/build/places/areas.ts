@@ -6,12 +6,14 @@ import { t } from '../../../src/i18n';
 import { middleOf } from './centre';
 import type { Entry } from './entry';
 
-/** The least reach of a ward or village, and of a town or city. */
+/** The least reach of a ward or village, a town and a city. */
 const WARD_KM = 5;
 const TOWN_KM = 40;
-/** They say where a place is from within about 3 km and 20 km. */
-const WARD_WITHIN_DEG = 0.03;
-const TOWN_WITHIN_DEG = 0.18;
+const CITY_KM = 300;
+/** They say where a place is from within about 2, 5 and 20 km. */
+const WARD_WITHIN_DEG = 0.02;
+const TOWN_WITHIN_DEG = 0.045;
+const CITY_WITHIN_DEG = 0.18;
 
 /** Fewer addresses than this may share a typing mistake. */
 const MIN_DISTRICT_ADDRESSES = 3;
@@ -92,10 +94,14 @@ export class Areas {
       .filter(({ reachKm }) => reachKm >= TOWN_KM)
       .map(town => ({ ...town, keys: town.aliases.map(keyOf) }));
     const townNear = nearestOf(towns, TOWN_WITHIN_DEG);
+    const cityNear = nearestOf(
+      towns.filter(({ reachKm }) => reachKm >= CITY_KM),
+      CITY_WITHIN_DEG,
+    );
     const near = t('directions.near');
 
     return entry => {
-      const town = townNear(entry);
+      const town = townNear(entry) ?? cityNear(entry);
       const last = entry.areas?.at(-1);
       // One city is mapped as `Ho Chi Minh City`, `TP.HCM` and a dozen more.
       if (last)

@@ -168,10 +168,15 @@ function classify(tags: Tags): Description | null {
     categories.push([1]);
   }
   if (tags.wikidata || tags.wikipedia) categories.push([NOTABLE_REACH_KM]);
+  // A station is mapped under the bare name of its town.
+  const untitled = tags.railway === 'station' && !/\bga\b/i.test(name);
   return {
     kind: 'place',
-    name,
-    aliases: [...aliases, ...categories.flatMap(([, ...typedAs]) => typedAs)],
+    name: untitled ? t('directions.station', { name }) : name,
+    aliases: [
+      ...(untitled ? [] : aliases),
+      ...categories.flatMap(([, ...typedAs]) => typedAs),
+    ],
     reachKm: Math.max(...categories.map(([reachKm]) => reachKm)),
   };
 }

@@ -1,13 +1,10 @@
 import {
-  FAR_KNOWN_REACH_KM,
-  FAR_KNOWN_TOKEN,
-  LANDMARK_REACH_KM,
-  LANDMARK_TOKEN,
   LOCALITY_TOKEN,
   wholeNameToken,
 } from '../../../functions/src/places/layout';
 import {
   withoutAreaTitle,
+  withoutPlaceTitle,
   withoutStreetTitle,
   wordsOf,
 } from '../../../functions/src/places/words';
@@ -24,18 +21,17 @@ export interface Entry extends Description, LatLon {
 const MAX_NAME_LENGTH = placeSchema.shape.name.maxLength!;
 const MAX_ADDRESS_LENGTH = placeSchema.shape.address.maxLength!;
 
-/** What a name starts with that people often leave out. */
-const PLACE_TITLE =
-  /^(truong|toa nha|khach san|nha hang|benh vien|khu du lich|san bay(?: quoc te)?) (?=\S+ \S)/;
-
 function spellingsOf(name: string, kind: Entry['kind']): string[] {
   const words = wordsOf(name);
   const full = words.join(' ');
   if (kind === 'locality') return [full, withoutAreaTitle(words).join(' ')];
-  if (kind !== 'street') return [full, full.replace(PLACE_TITLE, '')];
+  if (kind !== 'street') return [full, withoutPlaceTitle(words).join(' ')];
   // An alley bears the house number of its mouth.
-  if (ALLEY_NAME.test(name) && /^\d/.test(words[1] ?? ''))
-    return [full, words.slice(1).join(' ')];
+  const [title, number = '', ...street] = words;
+  if (ALLEY_NAME.test(name) && /^\d/.test(number) && street.length > 0) {
+    const mouth = [number, ...withoutStreetTitle(street)].join(' ');
+    return [full, mouth, `${title} ${mouth}`];
+  }
   const bare = withoutStreetTitle(words).join(' ');
   return [bare, full, `duong ${bare.replace(/^so /, '')}`];
 }
@@ -47,7 +43,6 @@ export function termsOf({
   aliases,
   houseNumber,
   street = '',
-  reachKm,
 }: Entry) {
   const streetWords = withoutStreetTitle(wordsOf(street));
   const names = new Set(
@@ -64,8 +59,6 @@ export function termsOf({
     tokens.add(wholeNameToken(words));
   }
   if (kind === 'locality') tokens.add(LOCALITY_TOKEN);
-  if (reachKm >= LANDMARK_REACH_KM) tokens.add(LANDMARK_TOKEN);
-  if (reachKm >= FAR_KNOWN_REACH_KM) tokens.add(FAR_KNOWN_TOKEN);
   return {
     names: [...names].join('|'),
     street: streetWords.join(' '),

@@ -11,7 +11,7 @@ import {
 import type { RoadClass } from '../../../src/core/roads/road';
 import { Column } from '../../osm/column';
 import type { Tags } from '../../osm/elements';
-import { ALLEY_NAME } from '../../osm/roadTags';
+import { ALLEY_NAME, nameOf } from '../../osm/roadTags';
 import { middleOf } from './centre';
 import { namesOf } from './describe';
 import type { Entry } from './entry';
@@ -98,12 +98,15 @@ export class Streets {
   private readonly previous = new Column(Int32Array);
 
   add(tags: Tags, roadClass: RoadClass, line: () => LatLon[]): void {
-    const refs = tags.ref?.split(';') ?? [];
+    const refs = tags.ref?.split(';').filter(ref => /\D/.test(ref)) ?? [];
     const names = [...namesOf(tags), ...refs];
     const structure = tags['bridge:name'] ?? tags['tunnel:name'];
-    if (names[0])
-      this.addNamed(this.namingOf(names, roadClass, refs[0]), line());
-    if (structure) this.addNamed(this.namingOf([structure], roadClass), line());
+    // A ramp is named after the road that it leads to.
+    const minor =
+      ALLEY_NAME.test(nameOf(tags)) || tags.highway!.endsWith('_link');
+    const reachKm = minor ? ALLEY_REACH_KM : REACH_KM[roadClass];
+    if (names[0]) this.addNamed(this.namingOf(names, reachKm, refs[0]), line());
+    if (structure) this.addNamed(this.namingOf([structure], reachKm), line());
   }
 
   *entries(): Generator<Entry> {
@@ -143,17 +146,10 @@ export class Streets {
     }
   }
 
-  private namingOf(
-    names: string[],
-    roadClass: RoadClass,
-    ref?: string,
-  ): Naming {
-    const id = [roadClass, ...names].join(';');
+  private namingOf(names: string[], reachKm: number, ref?: string): Naming {
+    const id = [reachKm, ...names].join(';');
     if (!this.namings.has(id)) {
       const key = withoutStreetTitle(wordsOf(names[0]!)).join(' ');
-      const reachKm = ALLEY_NAME.test(names[0]!.normalize())
-        ? ALLEY_REACH_KM
-        : REACH_KM[roadClass];
       this.namings.set(id, { key, names, ref, reachKm });
     }
     return this.namings.get(id)!;

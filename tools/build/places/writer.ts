@@ -1,5 +1,5 @@
 import Database from 'libsql';
-import { curvePosition } from '../../../functions/src/places/layout';
+import { curvePosition, TIERS } from '../../../functions/src/places/layout';
 import { STOP_KINDS } from '../../../src/core/api/geo';
 import { startProgress } from '../../cli/progress';
 import { labelOf, termsOf, type Entry } from './entry';
@@ -7,21 +7,21 @@ import { labelOf, termsOf, type Entry } from './entry';
 /** One call into SQLite costs more than several rows do, so rows travel as JSON arrays. */
 const BATCH_ROWS = 2000;
 
-// No Vietnamese syllable has more than seven letters, so every unfinished one has its own list of places.
 const SCHEMA = `
   PRAGMA journal_mode = OFF;
   PRAGMA synchronous = OFF;
   PRAGMA temp_store = FILE;
   CREATE TABLE places (id INTEGER PRIMARY KEY, lat, lon, kind, name, address, reachKm, road, names, street);
-  CREATE VIRTUAL TABLE words USING fts5(
-    tokens, content = '', detail = none, columnsize = 0, prefix = '1 2 3 4 5 6',
-    tokenize = "ascii tokenchars '/_#'"
-  );
   CREATE TEMP TABLE unsorted (position, entry);
   BEGIN;`;
 
+// No Vietnamese syllable has more than seven letters, so every unfinished one has its own list of places.
+const FTS5 = `fts5(
+  tokens, content = '', detail = none, columnsize = 0, prefix = '1 2 3 4 5 6',
+  tokenize = "ascii tokenchars '/_#'"
+)`;
+
 const FINISH = `
-  INSERT INTO words (words) VALUES ('optimize');
   CREATE TABLE stops AS
     SELECT kind, name, address, lat, lon FROM places WHERE kind IN ('${STOP_KINDS.join("', '")}');
   COMMIT;`;
@@ -47,7 +47,14 @@ export class PlaceWriter {
   finish(areasOf: (entry: Entry) => string[]): number {
     this.unsorted.flush();
     const places = this.inserter('places', 10);
-    const words = this.inserter('words (rowid, tokens)', 2);
+    const tiers = Object.entries(TIERS).map(([table, leastKm]) => {
+      this.db.exec(`CREATE VIRTUAL TABLE ${table} USING ${FTS5}`);
+      return {
+        table,
+        leastKm,
+        ...this.inserter(`${table} (rowid, tokens)`, 2),
+      };
+    });
     const sorted = this.db.prepare(
       'SELECT position, entry FROM unsorted ORDER BY position',
     );
@@ -73,11 +80,16 @@ export class PlaceWriter {
         names,
         street,
       ]);
-      words.add([id, tokens]);
+      for (const tier of tiers) {
+        if (reachKm >= tier.leastKm) tier.add([id, tokens]);
+      }
       if (++done % BATCH_ROWS === 0) progress.update(done);
     }
     places.flush();
-    words.flush();
+    for (const { table, flush } of tiers) {
+      flush();
+      this.db.exec(`INSERT INTO ${table} (${table}) VALUES ('optimize')`);
+    }
     this.db.exec(FINISH);
     this.db.close();
     progress.stop();

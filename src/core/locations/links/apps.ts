@@ -182,6 +182,3 @@ export const readHere: LinkReader = ({ segments, path, param }) => {
 
 export const readBing: LinkReader = ({ segments, param }) =>
   segments[0] === 'maps' ? readTarget(param('where1', 'q')) : null;
-
-export const readVungLai: LinkReader = ({ param }) =>
-  labelled(pinOfPair(param('ll')), param('name'));

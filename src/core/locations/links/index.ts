@@ -19,7 +19,6 @@ const READERS: readonly [RegExp, LinkReader][] = [
   [/^(openstreetmap|osm)\.org$/, apps.readOpenStreetMap],
   [/^((share|wego)\.)?here\.com$/, apps.readHere],
   [/^bing\.com$/, apps.readBing],
-  [/^vunglai:$/, apps.readVungLai],
 ];
 
 /** The only addresses that reading a link ever sends a request to. */
