@@ -85,6 +85,7 @@ export class AlertEngine {
         : this.output({ ...state, timeMs, gps, speeding: false });
     }
 
+    this.hazardAlerts.handleGpsLoss(situation.odometerM);
     this.situation = null;
     const { position, headingDeg, route } = state;
     return this.output(

@@ -77,6 +77,11 @@ export class HazardAlerts {
   private readonly passes = new Passes();
   private readonly repeats = new Repeats();
 
+  /** `odometerM` is the last dead-reckoned reading. */
+  handleGpsLoss(odometerM: number): void {
+    this.passes.deleteCoastedPasses(odometerM);
+  }
+
   update(
     now: Situation,
     around: Surroundings,
@@ -105,6 +110,7 @@ export class HazardAlerts {
       } else if (due && !sideRoad && !pass.alerted) {
         pass.shown = pass.alerted = true;
         pass.alertedNear = near;
+        pass.alertedWhileCoasting = now.coasting;
         const { kind } = hazard;
         alerts.push({
           type: kind === 'camera' || kind === 'toll' ? kind : 'sign',

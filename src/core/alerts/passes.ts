@@ -14,6 +14,8 @@ export interface Pass {
   shown: boolean;
   alerted: boolean;
   alertedNear: boolean;
+  /** The first alert was raised from a dead-reckoned position. */
+  alertedWhileCoasting: boolean;
 }
 
 interface Record extends Pass {
@@ -52,11 +54,22 @@ export class Passes {
       shown: false,
       alerted: false,
       alertedNear: false,
+      alertedWhileCoasting: false,
       seenAtM: odometerM,
       dueAtM,
     };
     this.records.set(hazard.id, record);
     return record;
+  }
+
+  /**
+   * Deletes the passes that dead reckoning both started and completed by `odometerM`.
+   * A vehicle that slowed down in a tunnel may still have those hazards ahead.
+   */
+  deleteCoastedPasses(odometerM: number): void {
+    this.records.forEach(({ alertedWhileCoasting, dueAtM }, id) => {
+      if (alertedWhileCoasting && dueAtM < odometerM) this.records.delete(id);
+    });
   }
 
   private sweep(odometerM: number): void {

@@ -1,11 +1,11 @@
-import { bearingDeg, distanceM, travel, type LatLon } from '../geo/point';
+import type { LatLon } from '../geo/point';
 import { binds, closesRoad, isSizeLimit } from '../hazards/binds';
 import type { Hazard } from '../hazards/hazard';
-import { angleBetween, Line, SAME_WAY_DEG } from '../roads/line';
 import { VERGE_M } from '../roads/ownership';
 import { EVEN_FORK, type Leg } from '../roads/path';
-import { HEADING_DEG, type Situation } from './locator';
+import type { Situation } from './locator';
 import type { Mark } from './roadside';
+import { findHazardsNearLine } from './straightLine';
 import type { Surroundings } from './surroundings';
 
 /** A turn into a closed road shows only once the vehicle is past the sign at its mouth. */
@@ -78,9 +78,13 @@ class Sightings {
   addBeyondMap({ arc, startM, belief }: Leg): void {
     const endM = startM + arc.line.lengthM;
     if (endM >= this.horizonM || arc.exits.length > 0) return;
-    const { roads } = this.around.world;
-    this.inLine(arc.end, arc.endDeg, this.horizonM - endM).forEach(seen => {
-      if (seen.inCorridor && roads.near(seen.hazard, VERGE_M).length === 0) {
+    const { world } = this.around;
+    const lengthM = this.horizonM - endM;
+    findHazardsNearLine(world, arc.end, arc.endDeg, lengthM).forEach(seen => {
+      if (
+        seen.inCorridor &&
+        world.roads.near(seen.hazard, VERGE_M).length === 0
+      ) {
         this.add(seen.hazard, endM + seen.aheadM, belief, false);
       }
     });
@@ -92,37 +96,18 @@ class Sightings {
     headingDeg: number,
     before: readonly Sighting[],
   ): void {
-    this.inLine(from, headingDeg, this.horizonM).forEach(seen => {
-      const { hazard, aheadM, inCone, inCorridor } = seen;
-      if (inCone && inCorridor) {
-        this.add(hazard, aheadM, 1, false);
-      } else if (inCone || inCorridor) {
-        const wasInSight = before.some(old => old.hazard.id === hazard.id);
-        if (wasInSight) this.add(hazard, aheadM, 0, false);
-      }
-    });
-  }
-
-  private inLine(from: LatLon, headingDeg: number, lengthM: number) {
-    const line = Line.through([from, travel(from, lengthM, headingDeg)]);
-    return this.around.world.hazards
-      .search(line.bounds(0, lengthM, VERGE_M))
-      .filter(
-        hazard =>
-          angleBetween(hazard.bearingDeg ?? headingDeg, headingDeg) <=
-          SAME_WAY_DEG,
-      )
-      .map(hazard => {
-        const awayM = distanceM(from, hazard);
-        const asideDeg = angleBetween(headingDeg, bearingDeg(from, hazard));
-        const aside = (asideDeg * Math.PI) / 180;
-        return {
-          hazard,
-          aheadM: awayM * Math.cos(aside),
-          inCone: asideDeg <= HEADING_DEG,
-          inCorridor: asideDeg < 90 && awayM * Math.sin(aside) <= VERGE_M,
-        };
-      });
+    const { world } = this.around;
+    findHazardsNearLine(world, from, headingDeg, this.horizonM).forEach(
+      seen => {
+        const { hazard, aheadM, inCone, inCorridor } = seen;
+        if (inCone && inCorridor) {
+          this.add(hazard, aheadM, 1, false);
+        } else if (inCone || inCorridor) {
+          const wasInSight = before.some(old => old.hazard.id === hazard.id);
+          if (wasInSight) this.add(hazard, aheadM, 0, false);
+        }
+      },
+    );
   }
 
   private add(

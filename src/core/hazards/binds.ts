@@ -1,3 +1,4 @@
+import { postedLimit } from '../limits/posted';
 import type { Vehicle } from '../vehicles/vehicles';
 import type { Hazard, HazardSubtype } from './hazard';
 import { inForce } from './hours';
@@ -14,7 +15,14 @@ const MOTOR_VEHICLES_ONLY: readonly HazardSubtype[] = [
 const exceeds = (size: number, most: number | null): boolean =>
   most !== null && size > most;
 
+/** True for a limit sign with no `valueKmh` and no `limitsByClass` entry for the vehicle's class. */
+const isLimitForOtherClasses = (hazard: Hazard, vehicle: Vehicle): boolean =>
+  hazard.kind === 'speed_limit' &&
+  hazard.subtype !== 'end' &&
+  postedLimit(hazard, vehicle) === null;
+
 function concerns(hazard: Hazard, vehicle: Vehicle): boolean {
+  if (isLimitForOtherClasses(hazard, vehicle)) return false;
   const general = hazard.appliesTo.length === 0;
   const named = !general && hazard.appliesTo.includes(vehicle.category);
   switch (hazard.subtype) {

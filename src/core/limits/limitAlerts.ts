@@ -4,7 +4,7 @@ import { distanceM } from '../geo/point';
 import type { Hazard } from '../hazards/hazard';
 import { MINUTE_MS } from '../time';
 import type { Rules } from './inForce';
-import { isFleeting, sameRules, type Run } from './runs';
+import { isFleeting, isShortIncrease, sameRules, type Run } from './runs';
 import type { Signs } from './signs';
 
 /** A sign that comes into force is one just passed, if it is within this of the distance just driven. */
@@ -63,7 +63,9 @@ export class LimitAlerts {
     const alerts = zone ? [zone] : [];
     const kmh = here.limit?.kmh ?? null;
     if (kmh !== (held?.limit?.kmh ?? null)) {
-      const spoken = limitSign !== null || this.isNews(here, now);
+      const isTransient = held !== null && isShortIncrease(runs, held);
+      const spoken =
+        limitSign !== null || (!isTransient && this.isNews(here, now));
       const hazard = limitSign;
       // A zone and its limit share one sentence, which is the zone's.
       alerts.push({

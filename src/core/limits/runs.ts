@@ -92,3 +92,17 @@ export function isFleeting(
     ? endsWithin(FLICKER_M, later => later.populated !== run.populated)
     : endsWithin(FLICKER_M, later => later.limit?.kmh !== run.limit?.kmh);
 }
+
+/** Whether the limit of the first run is above `previous` and a lower, unsigned one starts within `GAP_M`. */
+export function isShortIncrease(
+  runs: readonly Run[],
+  previous: Rules,
+): boolean {
+  const { ceilingKmh } = runs[0]!;
+  return (
+    ceilingKmh > previous.ceilingKmh &&
+    runs.some(
+      run => !run.sign && run.startM < GAP_M && run.ceilingKmh < ceilingKmh,
+    )
+  );
+}

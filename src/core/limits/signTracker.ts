@@ -6,7 +6,7 @@ import { distanceM } from '../geo/point';
 import type { Place, Trail } from '../roads/path';
 import type { Known, SignReader } from './signReader';
 import { NO_SIGNS, type Signs } from './signs';
-import { UnmappedSigns } from './unmappedSigns';
+import { applySignsBehind, UnmappedSigns } from './unmappedSigns';
 
 /** A remembered zone holds if the vehicle starts again within this distance. */
 const SAME_SPOT_M = 500;
@@ -49,6 +49,8 @@ export class SignTracker {
     sightings: readonly Sighting[],
   ): Signs {
     const { previous, remembered } = this;
+    const starting = now.odometerM < STARTING_M;
+    const hasNewData = previous?.around !== reader.around;
     if (!previous) {
       if (remembered && distanceM(remembered, now.position) <= SAME_SPOT_M) {
         this.signs = { ...NO_SIGNS, populated: remembered.populated };
@@ -56,8 +58,7 @@ export class SignTracker {
     } else if (distanceM(previous.now.position, now.position) > UNSEEN_M) {
       this.signs = NO_SIGNS;
       this.lastOnRoad = null;
-    } else if (previous.around !== reader.around) {
-      const starting = now.odometerM < STARTING_M;
+    } else if (hasNewData) {
       now.places.forEach(place => this.readAgain(place, reader, starting));
     }
 
@@ -75,6 +76,9 @@ export class SignTracker {
       );
       if (signs !== this.signs) this.lastOnRoad = null;
       this.signs = signs;
+    }
+    if (!place && starting && hasNewData && !this.signs.last) {
+      this.signs = applySignsBehind(this.signs, now, reader.around);
     }
     this.previous = { now, around: reader.around, sightings };
     return this.signs;

@@ -1,7 +1,9 @@
 import type { Situation } from '../alerts/locator';
 import type { Sighting } from '../alerts/sightings';
-import { bearingDeg } from '../geo/point';
-import { setsLimit } from '../hazards/binds';
+import { findHazardsNearLine } from '../alerts/straightLine';
+import type { Surroundings } from '../alerts/surroundings';
+import { bearingDeg, travel } from '../geo/point';
+import { binds, setsLimit } from '../hazards/binds';
 import { angleBetween } from '../roads/line';
 import { VERGE_M } from '../roads/ownership';
 import { afterSign, expired, type Signs } from './signs';
@@ -9,6 +11,24 @@ import { afterSign, expired, type Signs } from './signs';
 /** With no road to go by, a turn off it is a change of heading this sharp within this distance. */
 const TURN_OFF_DEG = 65;
 const TURN_OFF_M = 40;
+/** At this range a heading error of about 2° already moves a sign out of the corridor. */
+const LOOKBEHIND_M = 1000;
+
+/** Applies to `signs` the limit and zone signs on a straight line behind the vehicle, furthest first. */
+export function applySignsBehind(
+  signs: Signs,
+  { position, headingDeg, timeMs }: Situation,
+  { world, vehicle }: Surroundings,
+): Signs {
+  if (headingDeg === null) return signs;
+  const origin = travel(position, LOOKBEHIND_M, headingDeg + 180);
+  return findHazardsNearLine(world, origin, headingDeg, LOOKBEHIND_M)
+    .filter(({ inCorridor, aheadM }) => inCorridor && aheadM < LOOKBEHIND_M)
+    .sort((a, b) => a.aheadM - b.aheadM)
+    .map(({ hazard }) => hazard)
+    .filter(hazard => setsLimit(hazard) && binds(hazard, vehicle, timeMs))
+    .reduce(afterSign, signs);
+}
 
 /** Follows the signs where no road is known: one is passed when it goes from ahead to behind. */
 export class UnmappedSigns {

@@ -126,6 +126,22 @@ describe('when fixes stop', () => {
     ]);
   });
 
+  test('a camera that only the coasted estimate passed is announced again after the tunnel', () => {
+    const hazards = [camera([1700, 996], { bearingDeg: 90 })];
+    const getSpeedKmh = drivenM => (drivenM > 490 && drivenM < 2500 ? 15 : 54);
+    const fixes = without(
+      track([...north(0, 1000), [2000, 1000]], getSpeedKmh),
+      490,
+      2500,
+    );
+    const trip = new Trip({ ways: tunnel(1500), hazards }).drive(fixes);
+    expect(trip.of('camera', 'gps_lost')).toMatchObject([
+      { type: 'camera' },
+      { type: 'gps_lost' },
+      { type: 'camera', drivenM: between(2500, 2540) },
+    ]);
+  });
+
   test('coasting is bounded, even in a tunnel', () => {
     const trip = new Trip({ ways: tunnel(9000) }).drive(
       track(north(0, 510), 18),
