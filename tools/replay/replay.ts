@@ -58,7 +58,7 @@ export async function* replay(
   const narrator = new Narrator(settings);
   engine.setRoute(routeLine);
   let firstMs: number | undefined;
-  let latestMs: number | undefined;
+  let tickMs: number | undefined;
   const since = (timeMs: number) => seconds(timeMs - (firstMs ??= timeMs));
 
   function* heardBefore(timeMs: number): Generator<ReplayEvent> {
@@ -97,12 +97,13 @@ export async function* replay(
   }
 
   for (const fix of fixes) {
-    latestMs ??= fix.timeMs;
-    const gapEndMs = Math.min(fix.timeMs, latestMs + LONGEST_GAP_MS);
-    for (let now = latestMs + TICK_MS; now < gapEndMs; now += TICK_MS) {
-      yield* step(engine.tick(now), now);
+    // As in the app, the timer also runs while fixes arrive, because the engine may reject them all.
+    tickMs ??= fix.timeMs;
+    const gapEndMs = Math.min(fix.timeMs, tickMs + LONGEST_GAP_MS);
+    for (; tickMs < gapEndMs; tickMs += TICK_MS) {
+      yield* step(engine.tick(tickMs), tickMs);
     }
-    latestMs = Math.max(latestMs, fix.timeMs);
+    tickMs = Math.max(tickMs, fix.timeMs);
     const needed = cellsNeeded(fix);
     await Promise.all([
       roads.moveTo(needed.roads),

@@ -7,7 +7,7 @@ import type {
 import type { Hazard } from '../hazards/hazard';
 import { MINUTE_MS } from '../time';
 import { deliveryOf, messageOf, type Message } from './message';
-import type { Prompt, Sound } from './prompt';
+import type { Prompt, Sound, Tone } from './prompt';
 
 /** A city drive passes about 50 monitoring cameras an hour: each has its tones, few a sentence. */
 const MONITORING_QUIET_MS = 5 * MINUTE_MS;
@@ -18,6 +18,22 @@ const NEWS_MS = 15_000;
 
 const isZone = ({ type }: AlertEvent) =>
   type === 'zone_entry' || type === 'zone_exit';
+
+const getNearTone = (hazard: Hazard): Tone =>
+  deliveryOf({ type: 'camera_near', hazard }).tone;
+
+/** The other hazards of the same kind within `TOGETHER_M` of one that is `distanceM` ahead. */
+const findNeighbours = (
+  hazard: Hazard,
+  distanceM: number,
+  { ahead }: DriveState,
+): HazardAhead[] =>
+  ahead.filter(
+    other =>
+      other.hazard.id !== hazard.id &&
+      other.hazard.kind === hazard.kind &&
+      Math.abs(other.distanceM - distanceM) <= TOGETHER_M,
+  );
 
 function stillHolds(event: AlertEvent, now: DriveState): boolean {
   switch (event.type) {
@@ -41,11 +57,14 @@ export class Announcer {
   private readonly pending = new Set<string>();
   /** Hazards that a neighbour's sentence has covered. */
   private readonly covered = new Set<string>();
+  /** Ids of cameras whose 150 m tone was played with a neighbour's. */
+  private readonly nearToneCovered = new Set<string>();
+  private slowDownSpokenMs = -Infinity;
 
   constructor(private readonly word: (message: Message) => string) {}
 
   promptsFor({ state, events }: EngineOutput): Prompt[] {
-    for (const ids of [this.pending, this.covered]) {
+    for (const ids of [this.pending, this.covered, this.nearToneCovered]) {
       for (const id of ids) {
         if (!state.ahead.some(({ hazard }) => hazard.id === id)) ids.delete(id);
       }
@@ -68,7 +87,7 @@ export class Announcer {
           const distanceM = distanceNow(event, raised, now);
           if (distanceM === null) return null;
           return type === 'camera_near'
-            ? { tone, text: null, hazardIds: [hazard.id], distanceM }
+            ? this.createNearTone(hazard, distanceM, now)
             : this.warn(
                 hazard,
                 { ...messageOf(event, now), distanceM, brief },
@@ -84,12 +103,36 @@ export class Announcer {
       sound: now => {
         const fresh = now.timeMs - raised.timeMs <= NEWS_MS;
         if (!fresh || !stillHolds(event, now)) return null;
+        if (type === 'slow_down') this.slowDownSpokenMs = now.timeMs;
+        // After "slow down to 50", a queued "limit 70" for the current road would sound like a correction.
+        const isSuperseded = this.slowDownSpokenMs >= raised.timeMs;
+        if (type === 'limit' && !hazard && isSuperseded) return null;
         const limitKmh = now.limit?.kmh ?? null;
         return {
           tone,
           text: this.word(messageOf({ ...event, limitKmh }, now)),
         };
       },
+    };
+  }
+
+  /** One tone serves all cameras within `TOGETHER_M` that would play the same tone. */
+  private createNearTone(
+    camera: Hazard,
+    distanceM: number,
+    now: DriveState,
+  ): Sound | null {
+    if (this.nearToneCovered.delete(camera.id)) return null;
+    const tone = getNearTone(camera);
+    const neighbourIds = findNeighbours(camera, distanceM, now)
+      .filter(({ hazard, alerted }) => alerted && getNearTone(hazard) === tone)
+      .map(({ hazard }) => hazard.id);
+    neighbourIds.forEach(id => this.nearToneCovered.add(id));
+    return {
+      tone,
+      text: null,
+      hazardIds: [camera.id, ...neighbourIds],
+      distanceM,
     };
   }
 
@@ -102,35 +145,31 @@ export class Announcer {
     this.pending.delete(hazard.id);
     if (this.covered.delete(hazard.id)) return null;
 
-    const { tone } = deliveryOf({ type, hazard });
-    const quiet = now.timeMs - this.monitoringSaidMs < MONITORING_QUIET_MS;
-    const hushed = (other: Hazard) => quiet && other.subtype === 'monitoring';
-    if (hushed(hazard)) {
-      return { tone, text: null, hazardIds: [hazard.id], distanceM };
-    }
-
-    const joins = ({
-      hazard: other,
-      distanceM: otherM,
-      alerted,
-    }: HazardAhead) =>
-      other.id !== hazard.id &&
-      other.kind === hazard.kind &&
-      Math.abs(otherM - distanceM) <= TOGETHER_M &&
-      !hushed(other) &&
-      !this.covered.has(other.id) &&
-      (this.pending.has(other.id) || (other.kind === 'camera' && !alerted));
-    const neighbours = now.ahead.filter(joins).map(item => item.hazard);
+    const isQuietPeriod =
+      now.timeMs - this.monitoringSaidMs < MONITORING_QUIET_MS;
+    const isToneOnly = ({ subtype }: Hazard) =>
+      isQuietPeriod && subtype === 'monitoring';
+    const neighbours = findNeighbours(hazard, distanceM, now)
+      .filter(
+        ({ hazard: other, alerted }) =>
+          isToneOnly(other) === isToneOnly(hazard) &&
+          !this.covered.has(other.id) &&
+          (this.pending.has(other.id) || (other.kind === 'camera' && !alerted)),
+      )
+      .map(item => item.hazard);
     neighbours.forEach(({ id }) => this.covered.add(id));
 
     const hazards = [hazard, ...neighbours];
-    if (hazards.some(({ subtype }) => subtype === 'monitoring')) {
+    if (
+      !isQuietPeriod &&
+      hazards.some(({ subtype }) => subtype === 'monitoring')
+    ) {
       this.monitoringSaidMs = now.timeMs;
     }
     const gravest = hazards.find(({ subtype }) => subtype !== 'monitoring');
     return {
       tone: deliveryOf({ type, hazard: gravest ?? hazard }).tone,
-      text: this.word({ ...message, hazards }),
+      text: isToneOnly(hazard) ? null : this.word({ ...message, hazards }),
       hazardIds: hazards.map(({ id }) => id),
       distanceM,
     };

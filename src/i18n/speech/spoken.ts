@@ -1,5 +1,8 @@
 import { toCardinal } from 'n2words/vi-VN';
 
+/** A distance up to this is driven before the sentence ends, so it is not spoken. */
+export const MIN_SPOKEN_DISTANCE_M = 40;
+
 /** n2words reads the southern way (`một nghìn lẻ năm mươi`); this is the national standard. */
 function numberWords(digits: string): string {
   return toCardinal(digits)

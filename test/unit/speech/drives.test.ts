@@ -37,10 +37,20 @@ const HIGHWAY = {
 };
 
 /** Drives due north past the hazards, and returns all that `replay` would print. */
-async function drive(hazards, { kmh = 54, metres = 3000, ...settings } = {}) {
+async function drive(
+  hazards,
+  {
+    kmh = 54,
+    metres = 3000,
+    getAccuracyM = () => 5,
+    road = {},
+    ...settings
+  } = {},
+) {
   const byCell = HAZARD_GRID.group(hazards);
+  const edge = { ...HIGHWAY, road: { ...HIGHWAY.road, ...road } };
   const cells = {
-    roads: () => [HIGHWAY],
+    roads: () => [edge],
     hazards: cell => byCell.get(cell) ?? null,
   };
   const speedMps = kmh / 3.6;
@@ -49,7 +59,7 @@ async function drive(hazards, { kmh = 54, metres = 3000, ...settings } = {}) {
     timeMs: 1.8e12 + s * 1000,
     speedMps,
     courseDeg: 0.1,
-    accuracyM: 5,
+    accuracyM: getAccuracyM(s),
   }));
   const events = [];
   for await (const event of replay(
@@ -87,6 +97,82 @@ test('cameras that stand together share a sentence', async () => {
   ]);
 });
 
+test('cameras that stand together share the tone at 150 m', async () => {
+  const events = await drive([
+    at(2000, 'camera', 'violation'),
+    at(2060, 'camera', 'red_light'),
+  ]);
+  expect(only(events, 'camera_near')).toHaveLength(2);
+  expect(only(events, 'tone')).toMatchObject([
+    { hazardIds: ['violation@2000', 'red_light@2060'] },
+  ]);
+});
+
+test('a monitoring camera’s tone at 150 m does not replace an enforcement camera’s', async () => {
+  const events = await drive([
+    at(2000, 'camera', 'monitoring'),
+    at(2060, 'camera', 'red_light'),
+  ]);
+  expect(only(events, 'tone')).toMatchObject([
+    { hazardIds: ['monitoring@2000'] },
+    { hazardIds: ['red_light@2060'] },
+  ]);
+});
+
+test('monitoring cameras that stand together share both tones', async () => {
+  const events = await drive(
+    [700, 2000, 2030].map(metres => at(metres, 'camera', 'monitoring')),
+  );
+  const hazardIds = ['monitoring@2000', 'monitoring@2030'];
+  expect(only(events, 'tone').slice(1)).toMatchObject([
+    { hazardIds },
+    { hazardIds },
+  ]);
+});
+
+test('three signs on one post are listed with one conjunction', async () => {
+  const signs = ['no_u_turn', 'no_left_turn', 'no_overtaking'].map(subtype =>
+    at(1000, 'sign', subtype),
+  );
+  expect(said(await drive(signs))).toEqual([
+    'Phía trước hai trăm mét cấm quay đầu, cấm rẽ trái và cấm vượt.',
+  ]);
+});
+
+test('a hazard within 40 m is announced without a distance', async () => {
+  expect(said(await drive([at(30, 'camera', 'red_light')]))).toEqual([
+    'Ngay phía trước có camera đèn đỏ.',
+  ]);
+});
+
+test.each([
+  ['truck_heavy', ['truck_heavy'], 'đường cấm xe tải'],
+  ['motorbike', ['motorbike', 'tricycle'], 'đường cấm xe máy'],
+  ['tricycle', ['motorbike', 'tricycle'], 'đường cấm xe ba bánh'],
+  ['car_under9', [], 'đường cấm'],
+])(
+  '%s hears an entry ban for %j as "%s"',
+  async (vehicle, appliesTo, expected) => {
+    const ban = at(1000, 'sign', 'no_entry', { appliesTo });
+    expect(said(await drive([ban], { vehicle }))).toEqual([
+      `Phía trước hai trăm mét ${expected}.`,
+    ]);
+  },
+);
+
+test('a queued mapped limit is dropped once the driver is told to slow down', async () => {
+  const sign = at(140, 'speed_limit', '', { valueKmh: 40 });
+  const events = await drive([sign], { road: { limitKmh: 70 }, metres: 100 });
+  expect(said(events)).toEqual(['Giảm tốc độ, phía trước tối đa bốn mươi.']);
+});
+
+test('GPS is reported lost while only rejected fixes arrive', async () => {
+  const events = await drive([], {
+    getAccuracyM: second => (second < 10 ? 5 : 500),
+  });
+  expect(said(events)).toEqual(['Mất tín hiệu định vị.']);
+});
+
 test('monitoring cameras each sound twice, with a sentence at most once in five minutes', async () => {
   const cameras = [1000, 2000, 3000, 4000, 5000, 6000].map(m =>
     at(m, 'camera', 'monitoring'),
@@ -109,7 +195,7 @@ test('alerts that fall together go by urgency, each with the distance that holds
     { vehicle: 'truck_heavy' },
   );
   expect(said(events)).toEqual([
-    'Hạn chế chiều cao ba phẩy năm mét, năm trăm mét.',
+    'Hạn chế chiều cao ba phẩy năm mét, còn năm trăm mét.',
     'Phía trước năm trăm năm mươi mét có camera đèn đỏ.',
     'Còn chín trăm mét đến trạm thu phí. Chưa rõ phí.',
   ]);
@@ -139,6 +225,13 @@ test.each([
   expect(said(await drive([toll], { etcBalanceVnd }))).toEqual([
     `Còn một ki lô mét đến trạm thu phí Long Phước. ${cost}`,
   ]);
+});
+
+test('a vehicle with no toll group hears neither fee nor balance', async () => {
+  const toll = at(2000, 'toll', '', { feeByClass: { motorcycle: 5000 } });
+  expect(
+    said(await drive([toll], { vehicle: 'motorbike', etcBalanceVnd: 0 })),
+  ).toEqual(['Còn một ki lô mét đến trạm thu phí.']);
 });
 
 test.each([
