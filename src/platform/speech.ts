@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import Tts, { type TtsEvent } from 'react-native-tts';
 import type { Speech, SpeechOptions } from '../shared/services/device';
 import { withAudioFocus } from './audioFocus';
-import { installVoice, voices } from './voices';
+import { installVoice, loadVoices } from './voices';
 
 /** iOS rates run from 0 to 1 around a normal of 0.5, and the upper half is steeper. */
 const IOS_RATE = { normal: 0.5, slower: 0.4, faster: 0.12 };
@@ -20,9 +20,19 @@ function iosRate(multiple: number): number {
   return IOS_RATE.normal + (multiple - 1) * slope;
 }
 
+/** Rejects if `voiceId` is not installed, where `speak` would use another language's voice. */
+async function selectVoice(voiceId: string): Promise<void> {
+  try {
+    await Tts.setDefaultVoice(voiceId);
+  } catch {
+    // A disconnected engine also rejects with `not_found`. `loadVoices` reconnects it.
+    await loadVoices();
+    await Tts.setDefaultVoice(voiceId);
+  }
+}
+
 async function prepare({ volume, rate, voiceId }: SpeechOptions) {
-  // Refuses a voice that is gone, where `speak` would use another language's.
-  await Tts.setDefaultVoice(voiceId);
+  await selectVoice(voiceId);
   if (Platform.OS === 'ios') return { volume, rate: iosRate(rate) };
   // Without `true`, the library takes 1 for three times the normal rate.
   await Tts.setDefaultRate(rate, true);
@@ -76,4 +86,4 @@ function speak(text: string, options: SpeechOptions): Promise<void> {
   });
 }
 
-export const speech: Speech = { voices, speak, stop, installVoice };
+export const speech: Speech = { voices: loadVoices, speak, stop, installVoice };

@@ -34,17 +34,31 @@ const hasGoogleEngine = () =>
     () => false,
   );
 
-export async function voices(): Promise<Voice[]> {
-  try {
-    await Tts.getInitStatus();
-    const found = await offlineVoices();
-    if (found.length > 0 || !(await hasGoogleEngine())) return found;
-    await Tts.setDefaultEngine(GOOGLE_ENGINE);
-    return await offlineVoices();
-  } catch {
-    // The phone has no speech engine.
-    return [];
+/** The default engine, then Google's, where installed. Empty on iOS. */
+async function listCandidateEngines(): Promise<string[]> {
+  return (await Tts.engines())
+    .filter(engine => engine.default || engine.name === GOOGLE_ENGINE)
+    .sort((a, b) => Number(b.default) - Number(a.default))
+    .map(({ name }) => name);
+}
+
+/**
+ * If the current engine lists no voice, connects to each candidate until one does.
+ * An Android engine whose process was killed or updated lists none until then.
+ */
+export async function loadVoices(): Promise<Voice[]> {
+  const currentVoices = await Tts.getInitStatus()
+    .then(offlineVoices)
+    .catch(() => []);
+  if (currentVoices.length > 0) return currentVoices;
+
+  for (const engine of await listCandidateEngines().catch(() => [])) {
+    const engineVoices = await Tts.setDefaultEngine(engine)
+      .then(offlineVoices)
+      .catch(() => []);
+    if (engineVoices.length > 0) return engineVoices;
   }
+  return [];
 }
 
 export async function installVoice(): Promise<void> {

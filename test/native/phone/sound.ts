@@ -26,7 +26,7 @@ export function soundModules(phone) {
     TextToSpeech: {
       ...EMITTER,
       getInitStatus: resolving('success'),
-      engines: resolving([{ name: 'com.google.android.tts' }]),
+      engines: resolving([{ name: 'com.google.android.tts', default: true }]),
       setDefaultEngine: resolving(true),
       voices: async () => phone.voices,
       setDefaultVoice: jest.fn(async wanted => {

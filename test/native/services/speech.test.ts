@@ -145,6 +145,33 @@ if (Platform.OS === 'android') {
     ]);
   });
 
+  test('reconnects to an engine whose process died, then speaks', async () => {
+    const installedVoices = phone.voices;
+    engine.setDefaultEngine.mockImplementation(async () => {
+      phone.voices = installedVoices;
+    });
+    speak('Có camera');
+    phone.voices = [];
+    await pass();
+    expect(engine.setDefaultEngine).toHaveBeenCalledTimes(1);
+    expect(engine.speak).toHaveBeenCalledWith('Có camera', expect.anything());
+  });
+
+  test('tries the default engine, then Google’s, after initialization fails', async () => {
+    engine.getInitStatus.mockRejectedValue(refusal('no_engine'));
+    engine.engines.mockResolvedValue([
+      { name: 'com.google.android.tts', default: false },
+      { name: 'org.other.tts', default: false },
+      { name: 'com.samsung.SMT', default: true },
+    ]);
+    engine.setDefaultEngine.mockRejectedValueOnce(refusal('not_found'));
+    expect(await speech.voices()).toHaveLength(1);
+    expect(engine.setDefaultEngine.mock.calls).toEqual([
+      ['com.samsung.SMT'],
+      ['com.google.android.tts'],
+    ]);
+  });
+
   test('offers the voice data, or the engine where there is none', async () => {
     await speech.installVoice();
     expect(engine.requestInstallData).toHaveBeenCalledTimes(1);
