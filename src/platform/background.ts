@@ -13,6 +13,7 @@ import { t } from '../i18n';
 import { colors } from '../shared/constants/theme';
 import type { BackgroundService, Notice } from '../shared/services/device';
 import { foreground } from './signals';
+import WakeLock from './specs/NativeWakeLockAndroid';
 
 const STOP_ACTION = 'stop';
 
@@ -94,6 +95,8 @@ function createForegroundService(): BackgroundService {
           AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_LOCATION,
         ],
       });
+      // The service holds no wake lock, so the CPU would suspend when fixes stop, as in a tunnel.
+      WakeLock?.acquire();
     },
 
     // A plain notification with the same id, which cannot start the service from the background.
@@ -104,6 +107,7 @@ function createForegroundService(): BackgroundService {
     async stop() {
       drive?.end();
       drive = null;
+      WakeLock?.release();
       await notifee.stopForegroundService();
       await notifee.cancelNotification('drive');
     },

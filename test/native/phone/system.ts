@@ -42,6 +42,7 @@ export function systemModules(phone) {
   const onlyHere = {
     android: {
       IntentAndroid: linking,
+      WakeLockAndroid: { acquire: jest.fn(), release: jest.fn() },
       BubbleAndroid: {
         isAllowed: jest.fn(() => false),
         show: jest.fn(),

@@ -36,6 +36,7 @@ test('declares each permission that the code asks for or needs, and no other', (
     'INTERNET',
     'POST_NOTIFICATIONS',
     'SYSTEM_ALERT_WINDOW',
+    'WAKE_LOCK',
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_LOCATION',
   ];

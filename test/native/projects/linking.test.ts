@@ -64,7 +64,7 @@ test('codegen succeeds for Android, and the Kotlin modules match what it generat
     join(dir, 'java', ...android.javaPackageName.split('.')),
     '.java',
   );
-  expect(specs).toHaveLength(3);
+  expect(specs).toHaveLength(4);
   for (const spec of specs) {
     const [specName] = matches(spec, /abstract class (\w+)/g);
     expect(kotlin.join('')).toContain(`${specName}.NAME to`);

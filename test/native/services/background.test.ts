@@ -81,6 +81,21 @@ if (Platform.OS === 'ios') {
     ).toHaveBeenCalled();
   });
 
+  test('holds a wake lock from start to stop', async () => {
+    const { acquire, release } = phone.native.WakeLockAndroid;
+    await background.start(NOTICE, jest.fn());
+    expect(acquire).toHaveBeenCalledTimes(1);
+    expect(release).not.toHaveBeenCalled();
+    await background.stop();
+    expect(release).toHaveBeenCalledTimes(1);
+  });
+
+  test('acquires no wake lock when the service fails to start', async () => {
+    notifee.displayNotification.mockRejectedValue(new Error('invalid icon'));
+    await expect(background.start(NOTICE, jest.fn())).rejects.toThrow();
+    expect(phone.native.WakeLockAndroid.acquire).not.toHaveBeenCalled();
+  });
+
   test('Stop is heard on screen and in the background', async () => {
     const onStop = jest.fn();
     await background.start(NOTICE, onStop);
