@@ -11,9 +11,10 @@ export const usePermissions = create<PermissionState>(() => ({
   battery: 'denied',
 }));
 
+/** If the check fails, the last known state stays, so that start-up and the location watch continue. */
 export async function refreshPermissions(): Promise<void> {
-  const current = await services().permissions.check();
-  if (!dequal(current, usePermissions.getState())) {
+  const current = await services().permissions.check().catch(console.warn);
+  if (current && !dequal(current, usePermissions.getState())) {
     usePermissions.setState(current);
   }
 }

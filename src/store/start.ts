@@ -2,7 +2,8 @@ import { create } from 'zustand';
 import { MINUTE_MS } from '../core/time';
 import { provideServices, type Services } from '../shared/services';
 import { startAccount } from './account';
-import { startDriveSession } from './drive/session';
+import { startDriveSession, takeInterruptedFlag } from './drive/session';
+import { useDrive } from './drive/state';
 import { startIncoming } from './incoming';
 import { startPermissions } from './permissions';
 import { startReports } from './reports';
@@ -21,8 +22,11 @@ export async function startApp(services: Services): Promise<void> {
   clock.every(MINUTE_MS, retryUnsaved);
 
   void startRoadData();
+  const interrupted = takeInterruptedFlag();
   startDriveSession();
   startTrips();
+  // Set last, because resuming a trip starts a drive, which resets `interrupted`.
+  useDrive.setState({ interrupted });
   startIncoming();
   void startAccount();
   void startReports();

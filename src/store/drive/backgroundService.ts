@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { t } from '../../i18n';
 import { services } from '../../shared/services';
+import type { Notice } from '../../shared/services/device';
 import { usePermissions } from '../permissions';
 import { nextAlertText } from './glance';
 import { useDrive } from './state';
@@ -29,6 +30,11 @@ async function reconcile(onStopPressed: () => void): Promise<void> {
     await background.update(notice);
   }
   shownBody = body;
+}
+
+/** Queued behind any pending `background.stop()`, which on iOS would cancel the notification. */
+export function showNotification(notice: Notice): void {
+  inTurn(() => services().background.notify(notice)).catch(console.warn);
 }
 
 /** Runs the background service for as long as the drive, with the next alert in its notification. */

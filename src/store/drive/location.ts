@@ -44,7 +44,10 @@ function updateWatch(): void {
       failed = false;
       takeFix(fix);
     },
-    () => (failed = true),
+    () => {
+      failed = true;
+      void refreshPermissions();
+    },
   );
 }
 

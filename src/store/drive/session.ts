@@ -9,6 +9,7 @@ import { startBackgroundService } from './backgroundService';
 import { startCells } from './cells';
 import { startGlance } from './glance';
 import { startLocation } from './location';
+import { startOutageWarning } from './outageWarning';
 import { useDrive } from './state';
 import { startVoice } from './voice';
 
@@ -39,12 +40,15 @@ export function stopDrive(): void {
   useLastDrive.setState({ open: false });
 }
 
+/** Returns whether the previous process ended mid-drive, and clears that flag. */
+export function takeInterruptedFlag(): boolean {
+  const { open } = useLastDrive.getState();
+  if (open) useLastDrive.setState({ open: false });
+  return open;
+}
+
 /** Connects location, engine, voice and the phone's background features. None of it needs a screen. */
 export function startDriveSession(): void {
-  if (useLastDrive.getState().open) {
-    useDrive.setState({ interrupted: true });
-    useLastDrive.setState({ open: false });
-  }
   useOnboarding.subscribe(({ done }) => done || stopDrive());
   useDrive.subscribe((now, before) => {
     const awake = now.driving || now.underWay;
@@ -58,4 +62,6 @@ export function startDriveSession(): void {
   startGlance();
   startBackgroundService(stopDrive);
   startLocation();
+  // After startLocation, whose subscriber clears the speech queue when the watch stops.
+  startOutageWarning();
 }
