@@ -5,7 +5,9 @@ const UNCOMPILED = [
   '@?(react-native|expo)[^/]*',
   '@?firebase',
   '@invertase',
+  '@react-navigation',
   '@thehale',
+  'standard-navigation',
 ];
 
 /** The same tests run once for each phone, with that phone's files of every library. */
@@ -15,16 +17,18 @@ const phone = os => ({
   preset: '@react-native/jest-preset',
   testEnvironment: '@react-native/jest-preset/jest/react-native-env',
   haste: { defaultPlatform: os, platforms: [os, 'native'] },
-  roots: ['<rootDir>/test/native/services'],
+  resolver: 'react-native-worklets/jest/resolver',
+  roots: ['<rootDir>/test/native/app', '<rootDir>/test/native/services'],
   setupFilesAfterEnv: ['<rootDir>/test/native/phone/install.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED.join('|')})/)`],
 });
 
 module.exports = {
-  // Two, so that both release bundles are built at once.
-  maxWorkers: 2,
-  testTimeout: 60_000,
+  // The two release suites and the two app suites run in parallel.
+  maxWorkers: 4,
+  // With an empty cache, the first test to load index.js transforms the whole app.
+  testTimeout: 300_000,
   projects: [
     phone('android'),
     phone('ios'),

@@ -7,6 +7,8 @@ declare global {
   var load: (name: string) => any;
   /** Lets this much time, and all that was waiting, pass. */
   var pass: (ms?: number) => Promise<void>;
+  /** Discards all modules and timers, and replaces `phone` with one that has the same storage. */
+  var restartProcess: () => void;
 }
 
 // React Native's preset replaces these two with stubs.
@@ -20,7 +22,7 @@ Object.assign(global, { __DEV__: false });
 global.load = name => require(`../../../src/platform/${name}`);
 global.pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 
-beforeEach(() => {
+function installPhone(): void {
   jest.resetModules();
   jest.useFakeTimers();
   const {
@@ -34,4 +36,12 @@ beforeEach(() => {
   Object.assign(NativeModules, phone.native);
   Object.assign(global, { expo: phone.expo });
   jest.spyOn(console, 'warn').mockImplementation().mockClear();
-});
+}
+
+global.restartProcess = () => {
+  const { databases } = phone;
+  installPhone();
+  phone.databases = databases;
+};
+
+beforeEach(installPhone);
