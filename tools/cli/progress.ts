@@ -18,19 +18,27 @@ export function startProgress(label: string, total: number): Progress {
     stream: process.stderr,
     noTTYOutput: true,
     notTTYSchedule: LOG_INTERVAL_MS,
-    fps: process.stderr.isTTY ? 5 : 1000 / LOG_INTERVAL_MS,
+    fps: 5,
     linewrap: true,
     clearOnComplete: true,
   });
   let latest = 0;
-  const show = () =>
-    bar.isActive ? bar.update(latest) : bar.start(total, latest);
-  // Work in a child process can go minutes without an update; work in this one blocks timers.
-  const timer = setTimeout(show, QUIET_MS).unref();
+  let renderedAt = 0;
+  bar.on('redraw-post', () => (renderedAt = Date.now()));
+
+  function showBar(): void {
+    if (bar.isActive) bar.update(latest);
+    else bar.start(total, latest);
+    // Without a TTY, cli-progress renders only on a timer, which synchronous work blocks.
+    if (Date.now() - renderedAt >= LOG_INTERVAL_MS) bar.render();
+  }
+
+  // A child process can run for minutes before its first update.
+  const timer = setTimeout(showBar, QUIET_MS).unref();
   return {
     update(done) {
       latest = done;
-      if (Date.now() >= showAt) show();
+      if (Date.now() >= showAt) showBar();
     },
     stop() {
       clearTimeout(timer);
