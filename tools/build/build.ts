@@ -6,6 +6,7 @@ import {
   type Manifest,
 } from '../../functions/src/dataset';
 import type { Hazard } from '../../src/core/hazards/hazard';
+import { listOffRoadRows } from '../survey/offRoad';
 import { readSurvey } from '../survey/sheets';
 import type { BuildContext } from './context';
 import { readExtract } from './extract';
@@ -17,7 +18,7 @@ import { writeRoadCells } from './roads/cells';
 import { findStreetGrid } from './roads/streetGrid';
 import { buildRouting } from './routing';
 
-export interface BuildOptions {
+interface BuildOptions {
   osm: string;
   surveys?: readonly string[];
   out: string;
@@ -30,7 +31,7 @@ export interface BuildResult {
   hazards: readonly Hazard[];
   /** What could not be used from the OSM file. */
   omissions: Omission[];
-  /** What was not read from the survey sheets. */
+  /** Warnings about the survey sheets. */
   notes: string[];
 }
 
@@ -67,11 +68,11 @@ export async function buildData({
   out,
   alertsOnly = false,
 }: BuildOptions): Promise<BuildResult> {
-  const { hazards: surveyed, notes } = readSurvey(surveys);
+  const survey = readSurvey(surveys);
   return replaceFolder(out, async dir => {
     const { context, bounds, roadCounts, omissions } = await buildAlerts(
       osm,
-      surveyed,
+      survey.hazards,
       dir,
     );
     const { hazards } = context;
@@ -88,6 +89,7 @@ export async function buildData({
       dataPaths(dir).manifest,
       `${JSON.stringify(manifest, null, 2)}\n`,
     );
+    const notes = [...survey.notes, ...listOffRoadRows(survey, dir)];
     return { manifest, hazards, omissions, notes };
   });
 }

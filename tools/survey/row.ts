@@ -84,16 +84,16 @@ function meaningProblems(hazard: Hazard): string[] {
   return problems;
 }
 
-/** A row with no id is known by what and where it is, so correcting its figures keeps the id. */
-function idOf(typed: string, hazard: Hazard): string {
-  if (UUID.test(typed)) return typed.toLowerCase();
+/** Without `idText`, the id derives from type and position, so it survives a corrected value. */
+function deriveId(idText: string, hazard: Hazard): string {
+  if (UUID.test(idText)) return idText.toLowerCase();
+  if (idText) {
+    // A spreadsheet's number format can save the id 1001 as 1001.0 or 1001,00.
+    return stableId(`survey/id/${idText.replace(/^(\d+)[.,]00?$/, '$1')}`);
+  }
   const { kind, subtype, lat, lon, bearingDeg, appliesTo, hours } = hazard;
   return stableId(
-    typed
-      ? `survey/id/${typed}`
-      : ['survey', kind, subtype, lat, lon, bearingDeg, appliesTo, hours].join(
-          '/',
-        ),
+    ['survey', kind, subtype, lat, lon, bearingDeg, appliesTo, hours].join('/'),
   );
 }
 
@@ -156,5 +156,5 @@ export function readRow(cells: Record<Column, string>): Hazard | string[] {
   const senseless = meaningProblems(hazard);
   return senseless.length > 0
     ? senseless
-    : { ...hazard, id: idOf(cells.id, hazard) };
+    : { ...hazard, id: deriveId(cells.id, hazard) };
 }

@@ -9,7 +9,9 @@ const LARGEST_SHEET_MB = 100;
 
 export interface Survey {
   hazards: Hazard[];
-  /** One line for each sheet that has columns which were not read. */
+  /** The file and line of each hazard, by hazard id. */
+  locations: Map<string, string>;
+  /** One message for each sheet that has no rows, or has columns that were not read. */
   notes: string[];
 }
 
@@ -34,17 +36,20 @@ function openSheet(file: string) {
 
 /** Reads survey sheets. If any row is bad, throws one error that names every bad row and its cause. */
 export function readSurvey(files: readonly string[]): Survey {
-  const byId = new Map<string, { hazard: Hazard; where: string }>();
+  const hazardsById = new Map<string, Hazard>();
+  const locations = new Map<string, string>();
   const problems: string[] = [];
   const notes: string[] = [];
 
-  function add(hazard: Hazard, where: string, hasId: boolean): void {
-    const earlier = byId.get(hazard.id);
-    if (!earlier) byId.set(hazard.id, { hazard, where });
-    else if (!dequal(earlier.hazard, hazard)) {
+  function addHazard(hazard: Hazard, location: string, hasId: boolean): void {
+    const existing = hazardsById.get(hazard.id);
+    if (!existing) {
+      hazardsById.set(hazard.id, hazard);
+      locations.set(hazard.id, location);
+    } else if (!dequal(existing, hazard)) {
       const shared = hasId ? 'id' : 'kind, position and direction';
       problems.push(
-        `${where}: has the same ${shared} as ${earlier.where}, but other values`,
+        `${location}: has the same ${shared} as ${locations.get(hazard.id)}, but other values`,
       );
     }
   }
@@ -62,16 +67,18 @@ export function readSurvey(files: readonly string[]): Survey {
         `${file}: columns not read: ${sheet.otherHeadings.join(', ')}`,
       );
     }
+    if (sheet.rows.length === 0)
+      notes.push(`${file}: no rows below the header`);
     for (const { line, cells, problem } of sheet.rows) {
-      const where = `${file}, line ${line}`;
+      const location = `${file}, line ${line}`;
       const read = problem ? [problem] : readRow(cells);
-      if (Array.isArray(read)) problems.push(`${where}: ${read.join('; ')}`);
-      else add(read, where, cells.id !== '');
+      if (Array.isArray(read)) problems.push(`${location}: ${read.join('; ')}`);
+      else addHazard(read, location, cells.id !== '');
     }
   }
 
   if (problems.length > 0) {
     throw new Error([...problems, 'Nothing was built.'].join('\n'));
   }
-  return { hazards: Array.from(byId.values(), row => row.hazard), notes };
+  return { hazards: [...hazardsById.values()], locations, notes };
 }

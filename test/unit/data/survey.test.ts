@@ -114,6 +114,11 @@ test("the team's own columns are skipped and named", () => {
   expect(notes).toEqual([expect.stringContaining('Ghi chú')]);
 });
 
+test('a sheet with only a header produces a warning', () => {
+  const { notes } = readSurvey([scratchFile('a.csv', 'kind,lat,lon')]);
+  expect(notes).toEqual([expect.stringContaining('a.csv: no rows')]);
+});
+
 describe('ids', () => {
   const idOf = cells => read(row(cells))[0].id;
 
@@ -125,6 +130,14 @@ describe('ids', () => {
   test('other text gives a UUID that outlasts a move', () => {
     expect(validate(idOf({ id: 'Q1-7' }))).toBe(true);
     expect(idOf({ id: 'Q1-7', lat: '10.8' })).toBe(idOf({ id: 'Q1-7' }));
+  });
+
+  test.each(['1001.0', '1001,00'])('%s is the id 1001', id => {
+    expect(idOf({ id })).toBe(idOf({ id: '1001' }));
+  });
+
+  test('1.10 and 1.1 are different ids', () => {
+    expect(idOf({ id: '1.10' })).not.toBe(idOf({ id: '1.1' }));
   });
 
   test('none gives one that outlasts a corrected figure', () => {
