@@ -119,6 +119,7 @@ describe('tolls', () => {
     [{}, { access: 'customers' }, 0],
     [{ amenity: 'ferry_terminal' }, {}, 0],
     [{ name: 'Trạm Thu Phí Chợ Bình Điền' }, { highway: 'tertiary' }, 0],
+    [{ name: 'Trạm thu phí sân bay Tân Sơn Nhất' }, { highway: 'primary' }, 0],
     [{ name: 'Trạm thu phí Chợ Mới' }, { highway: 'trunk' }, 2],
     [{}, { highway: 'tertiary', toll: 'yes' }, 2],
   ])('a booth with %j on %j gives %d', async (tags, road, count) => {
