@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import { readHazards } from '../../functions/src/dataset/folder';
+import { connectToProject } from '../cli/connect';
 import { run } from '../cli/run';
-import { connect } from './connect';
 import { publishHazards, type PublishOptions } from './publish';
 
 interface Options extends PublishOptions {
@@ -20,7 +20,7 @@ run(
     .option('--allow-mass-removal', 'go on even if most hazards would go')
     .action(async ({ data, project, ...options }: Options) => {
       const built = readHazards(data);
-      await connect(project);
+      await connectToProject(project, 'FIRESTORE_EMULATOR_HOST');
       const { version, published, ...counts } = await publishHazards(
         built,
         options,

@@ -27,7 +27,7 @@ export interface PublishOptions {
   allowMassRemoval?: boolean;
 }
 
-export interface PublishResult extends Counts {
+interface PublishResult extends Counts {
   /** The version that phones now get. */
   version: number;
   published: boolean;

@@ -1,7 +1,7 @@
 import { Argument, Command } from 'commander';
 import { auth, nullIfNoUser } from '../../functions/src/account/caller';
+import { connectToProject } from '../cli/connect';
 import { run } from '../cli/run';
-import { connect } from '../publish/connect';
 
 const ROLES = { grant: 'moderator', withdraw: 'driver' };
 
@@ -10,7 +10,7 @@ async function setRole(
   who: string,
   { project }: { project: string },
 ): Promise<void> {
-  await connect(project);
+  await connectToProject(project, 'FIREBASE_AUTH_EMULATOR_HOST');
   const lookUp = who.includes('@')
     ? auth().getUserByEmail(who)
     : auth().getUser(who);

@@ -8,7 +8,7 @@ import { call } from '../support/call';
 import {
   newSighting,
   outcome,
-  pathsMentioning,
+  findDocumentsContaining,
   PHOTO,
   SERVER,
   signUp,
@@ -110,7 +110,7 @@ test("a deleted user's token can only repeat the deletion", async () => {
     ...all('account_deleted'),
     deleteAccount: 'ok',
   });
-  expect(await pathsMentioning(gone.id)).toEqual([]);
+  expect(await findDocumentsContaining(gone.id)).toEqual([]);
 });
 
 test('a disabled user can only delete their account', async () => {
@@ -149,5 +149,14 @@ describe('npm run role', () => {
     expect(role('grant', 'nobody@example.test')).rejects.toMatchObject({
       code: 1,
       stderr: expect.stringContaining('No user nobody@example.test'),
+    }));
+
+  test('requires the Auth emulator address for a demo project', () =>
+    expect(
+      npmRun('role', ['grant', owner.id, '--project', SERVER.projectId], {
+        FIREBASE_AUTH_EMULATOR_HOST: '',
+      }),
+    ).rejects.toMatchObject({
+      stderr: expect.stringContaining('set FIREBASE_AUTH_EMULATOR_HOST'),
     }));
 });

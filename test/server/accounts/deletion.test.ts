@@ -8,7 +8,7 @@ import {
   hazardsAt,
   newSighting,
   outcome,
-  pathsMentioning,
+  findDocumentsContaining,
   PHOTO,
   signUp,
 } from './people';
@@ -47,7 +47,7 @@ async function busyDriver(provider?) {
 
 async function expectGone({ id, sent }) {
   const ids = [id, ...Object.values(sent).map(report => report.id)];
-  expect(await pathsMentioning(ids)).toEqual([]);
+  expect(await findDocumentsContaining(...ids)).toEqual([]);
   expect(await outcome(auth().getUser(id))).toBe('auth/user-not-found');
 }
 
@@ -57,7 +57,7 @@ test.each(['google', 'apple'])(
     const driver = await busyDriver(provider);
     const other = await signUp();
     const merged = await other.report(driver.sent.pending.sighting);
-    expect(await pathsMentioning(driver.id)).toHaveLength(5);
+    expect(await findDocumentsContaining(driver.id)).toHaveLength(5);
 
     await driver.call('deleteAccount', {
       apple: provider === 'apple' ? { code: 'test', clientId: 'test' } : null,
@@ -73,7 +73,7 @@ test.each(['google', 'apple'])(
 
 test("a moderator's decisions never held their id", async () => {
   await busyDriver();
-  expect(await pathsMentioning(moderator.id)).toEqual([]);
+  expect(await findDocumentsContaining(moderator.id)).toEqual([]);
 });
 
 test.each([

@@ -1,5 +1,4 @@
 import { newTestLogin } from '../../../dev/accounts/logins';
-import { db } from '../../../functions/src/firestore';
 import { hazardsNear } from '../../../functions/src/hazards/community';
 import { readPublished } from '../../../functions/src/hazards/store';
 import { accountOf } from '../../emulators/account';
@@ -25,16 +24,28 @@ export const outcome = (answer: Promise<unknown>) =>
 export const hazardsAt = point =>
   readPublished(published => hazardsNear(published, point, 400));
 
-/** Scans all of Firestore for documents whose path or content holds any of these texts. */
-export async function pathsMentioning(texts, parent = db()) {
-  const collections = await parent.listCollections();
-  const refs = await Promise.all(collections.map(each => each.listDocuments()));
-  const found = refs.flat().map(async ref => {
-    const whole = ref.path + JSON.stringify((await ref.get()).data());
-    const own = [texts].flat().some(text => whole.includes(text))
-      ? [ref.path]
-      : [];
-    return [...own, ...(await pathsMentioning(texts, ref))];
-  });
-  return (await Promise.all(found)).flat();
+/** A query with no collection id returns every document, in subcollections too. */
+async function readAllDocuments() {
+  const response = await fetch(
+    `http://${process.env.FIRESTORE_EMULATOR_HOST}/v1/projects/${SERVER.projectId}/databases/(default)/documents:runQuery`,
+    {
+      method: 'POST',
+      headers: { authorization: 'Bearer owner' },
+      body: JSON.stringify({
+        structuredQuery: { from: [{ allDescendants: true }] },
+      }),
+    },
+  );
+  const results = await response.json();
+  return results.flatMap(result => result.document ?? []);
+}
+
+/** Returns the path of every Firestore document whose path or content contains one of `texts`. */
+export async function findDocumentsContaining(...texts: string[]) {
+  const documents = await readAllDocuments();
+  return documents
+    .filter(document =>
+      texts.some(text => JSON.stringify(document).includes(text)),
+    )
+    .map(document => document.name.split('/documents/')[1]);
 }

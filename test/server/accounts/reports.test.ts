@@ -3,7 +3,13 @@ import { submit } from '../../../functions/src/reports/submit';
 import { MAX_PHOTO_LENGTH } from '../../../src/core/api/reports';
 import { travel } from '../../../src/core/geo/point';
 import { HOUR_MS } from '../../../src/core/time';
-import { newSighting, outcome, pathsMentioning, PHOTO, signUp } from './people';
+import {
+  newSighting,
+  outcome,
+  findDocumentsContaining,
+  PHOTO,
+  signUp,
+} from './people';
 
 let driver, other, moderator;
 beforeEach(async () => {
@@ -209,6 +215,8 @@ describe('duplicates', () => {
       sighting: second.sighting,
       reports: [second],
     });
-    expect(await pathsMentioning(first.id)).toEqual([`users/${driver.id}`]);
+    expect(await findDocumentsContaining(first.id)).toEqual([
+      `users/${driver.id}`,
+    ]);
   });
 });
