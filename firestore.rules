@@ -96,6 +96,7 @@ service cloud.firestore {
 
     function isSettings(data) {
       let settings = data['values'];
+      let etcBalanceVnd = settings.get('etcBalanceVnd', null);
       return isStamped(data, [
           'vehicle', 'heightM', 'widthM', 'weightT', 'tollGroup', 'volumes',
           'enabled', 'cameraWarnM', 'voiceId', 'speechRate', 'bubbleOn',
@@ -117,7 +118,7 @@ service cloud.firestore {
         && isText(settings.get('voiceId', ''), 200)
         && within(settings.get('speechRate', 1), 0.8, 1.5)
         && settings.get('bubbleOn', false) is bool
-        && isUnsetOrWithin(settings.get('etcBalanceVnd', null), 0, 1000000000)
+        && (etcBalanceVnd == null || isWhole(etcBalanceVnd, 0, 1000000000))
         && settings.get('mapLayer', 'standard') in ['standard', 'satellite']
         && settings.get('mapTheme', 'auto') in ['auto', 'day', 'night'];
     }

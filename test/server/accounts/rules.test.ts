@@ -1,14 +1,18 @@
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import { Firestore } from 'firebase-admin/firestore';
 import { setLogLevel } from 'firebase/firestore';
 import { db } from '../../../functions/src/firestore';
 import {
   DEFAULT_SETTINGS,
   SETTING_RANGES,
+  settingsSchema,
 } from '../../../src/core/settings/settings';
 import { profileSchema } from '../../../src/core/sync/profile';
 import { NOTHING_SET, withChange } from '../../../src/core/sync/stamped';
 import { VEHICLE_CATEGORIES } from '../../../src/core/vehicles/vehicles';
+
+const PROJECT_ID = 'demo-rules';
 
 const SERVER_ONLY = [
   'users',
@@ -33,15 +37,14 @@ const CONSENT = { at: 1, textVersion: 1 };
 
 let env, people;
 
-const asServer = (path, data) =>
-  env.withSecurityRulesDisabled(server =>
-    server.firestore().doc(path).set(data),
-  );
+const adminDb = new Firestore({ projectId: PROJECT_ID });
+
+const writeAsAdmin = (path, data) => adminDb.doc(path).set(data);
 
 beforeAll(async () => {
   setLogLevel('silent');
   env = await initializeTestEnvironment({
-    projectId: 'demo-rules',
+    projectId: PROJECT_ID,
     firestore: { rules: readFileSync('firestore.rules', 'utf8') },
   });
   people = {
@@ -56,9 +59,9 @@ beforeAll(async () => {
 beforeEach(async () => {
   await env.clearFirestore();
   for (const id of ['owner', 'other', 'moderator'])
-    await asServer(`users/${id}`, { consent: CONSENT });
+    await writeAsAdmin(`users/${id}`, { consent: CONSENT });
 });
-afterAll(() => env.cleanup());
+afterAll(() => Promise.all([env.cleanup(), adminDb.terminate()]));
 
 const isAllowed = request =>
   request.then(
@@ -71,7 +74,7 @@ const isAllowed = request =>
 async function allowedOn(who, path, data) {
   const doc = people[who].doc(path);
   const create = await isAllowed(doc.set(data));
-  await asServer(path, data);
+  await writeAsAdmin(path, data);
   const results = {
     create,
     get: await isAllowed(doc.get()),
@@ -136,8 +139,8 @@ describe('the owner', () => {
   });
 
   test.each([
-    ['never consented', () => asServer('users/owner', {})],
-    ['withdrew consent', () => asServer('users/owner', { consent: null })],
+    ['never consented', () => writeAsAdmin('users/owner', {})],
+    ['withdrew consent', () => writeAsAdmin('users/owner', { consent: null })],
     ['was deleted', () => env.clearFirestore()],
   ])('who %s can do nothing', async (_, prepare) => {
     await prepare();
@@ -159,22 +162,23 @@ describe('the owner', () => {
     }
   });
 
-  test.each(
-    Object.entries(SETTING_RANGES).filter(([name]) => name in DEFAULT_SETTINGS),
-  )('has the same range of %s as the app', async (name, { min, max }) => {
-    const tries = [min - 0.01, min, max, max + 1].map(value =>
-      ownerMayWrite('settings', stamped({ [name]: value })),
-    );
-    expect(await Promise.all(tries)).toEqual([false, true, true, false]);
-  });
+  test.each(Object.entries(SETTING_RANGES))(
+    'can write exactly the values of %s that settingsSchema accepts',
+    async (name, { min, max }) => {
+      for (const value of [null, min - 0.01, min, min + 0.5, max, max + 1]) {
+        const settings =
+          name === 'volume'
+            ? { volumes: { ...DEFAULT_SETTINGS.volumes, nav: value } }
+            : { [name]: value };
+        const expected = settingsSchema.partial().safeParse(settings).success;
+        const allowed = await ownerMayWrite('settings', stamped(settings));
+        expect({ value, allowed }).toEqual({ value, allowed: expected });
+      }
+    },
+  );
 
   test.each([
     ['settings', 'an unknown vehicle', stamped({ vehicle: 'tank' })],
-    [
-      'settings',
-      'a volume of 101',
-      stamped({ volumes: { ...DEFAULT_SETTINGS.volumes, nav: 101 } }),
-    ],
     [
       'settings',
       'text for a switch',
