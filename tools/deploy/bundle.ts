@@ -6,7 +6,7 @@ import { dependencies, version } from '../../functions/package.json';
 export const ROOT = join(__dirname, '../..');
 
 export const CODEBASES = ['api', 'geo'] as const;
-export type Codebase = (typeof CODEBASES)[number];
+type Codebase = (typeof CODEBASES)[number];
 
 type Package = keyof typeof dependencies;
 

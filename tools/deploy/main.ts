@@ -2,7 +2,8 @@ import { join } from 'node:path';
 import { Command } from 'commander';
 import { run } from '../cli/run';
 import { CODEBASES, ROOT } from './bundle';
-import { folderBytes, prepareDeploy, type DeployOptions } from './prepare';
+import { getSizeBytes } from './fileSize';
+import { prepareDeploy, type DeployOptions } from './prepare';
 
 run(
   new Command('deploy:prepare')
@@ -18,7 +19,7 @@ run(
     .action(async (options: DeployOptions) => {
       await prepareDeploy(join(ROOT, 'dist'), options);
       for (const codebase of CODEBASES) {
-        const bytes = await folderBytes(join(ROOT, 'dist', codebase));
+        const bytes = getSizeBytes(join(ROOT, 'dist', codebase));
         console.error(`dist/${codebase}: ${(bytes / 1e6).toFixed(1)} MB`);
       }
     }),

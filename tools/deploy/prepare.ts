@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { cp, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { cp, rename, rm, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { dataPaths, readManifest } from '../../functions/src/dataset/folder';
@@ -75,12 +75,4 @@ export async function prepareDeploy(
   } finally {
     await remove(fresh);
   }
-}
-
-export async function folderBytes(dir: string): Promise<number> {
-  let bytes = 0;
-  for (const name of await readdir(dir, { recursive: true })) {
-    bytes += (await stat(join(dir, name))).size;
-  }
-  return bytes;
 }

@@ -2,7 +2,7 @@ import { accessSync } from 'node:fs';
 import Database from 'libsql';
 import { dataPaths, readManifest } from './folder';
 
-export interface StoredRoadCell {
+interface StoredRoadCell {
   /** Changes when, and only when, the text does. */
   hash: string;
   /** For `decodeRoadCell`. */

@@ -10,7 +10,7 @@ export const pageCache = new LRUCache<string, Entry[]>({
   maxSize: CACHE_BYTES,
 });
 
-export const headDoc = () => db().doc('hazardHead/current');
+const headDoc = () => db().doc('hazardHead/current');
 export const pageDocs = () => db().collection('hazardPages');
 
 /** The hazards as one transaction sees them. */

@@ -17,7 +17,7 @@ export interface ReportDoc extends Report {
 }
 
 /** It exists only while its reports are pending, and holds no user id. */
-export interface CaseDoc extends Omit<Case, 'reportCount'> {
+interface CaseDoc extends Omit<Case, 'reportCount'> {
   /** Oldest first. */
   reportIds: string[];
   mergeKey: string;

@@ -36,7 +36,7 @@ export const SIGN_SUBTYPES = [
 
 export type HazardKind = (typeof HAZARD_KINDS)[number];
 export type CameraSubtype = (typeof CAMERA_SUBTYPES)[number];
-export type SignSubtype = (typeof SIGN_SUBTYPES)[number];
+type SignSubtype = (typeof SIGN_SUBTYPES)[number];
 /** `end` is a speed limit's end sign; limits, zones and tolls have none. */
 export type HazardSubtype = CameraSubtype | SignSubtype | 'end' | '';
 

@@ -26,7 +26,7 @@ export const historySchema = z.object({
   /** Any search up to this time that is not in `searches` is gone for good. */
   horizon: stampSchema,
 });
-export type History = z.infer<typeof historySchema>;
+type History = z.infer<typeof historySchema>;
 
 export const EMPTY_HISTORY: History = { searches: [], removed: [], horizon: 0 };
 

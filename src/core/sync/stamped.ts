@@ -1,5 +1,5 @@
 /** The fields that a driver has set, each with the time of its last change. */
-export interface Stamped<Fields> {
+interface Stamped<Fields> {
   values: Partial<Fields>;
   changedAt: Partial<Record<keyof Fields, number>>;
 }

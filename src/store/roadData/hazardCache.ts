@@ -18,7 +18,7 @@ import {
 import { readIndex, removeOthers } from './rows';
 import { storePatches } from './storePatches';
 
-export interface HazardEvents {
+interface HazardEvents {
   onChange(cells: number[] | 'all'): void;
   onProgress(fraction: number): void;
   /** The next `sync` will fetch everything again. */

@@ -19,7 +19,7 @@ interface RoadDataState {
   progress: number;
 }
 
-export interface CellsChange {
+interface CellsChange {
   roads?: number[];
   hazards?: number[] | 'all';
 }
