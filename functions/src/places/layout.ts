@@ -8,8 +8,10 @@ export interface PlaceRow extends FoundPlace {
   id: number;
   /** How far away someone might be and still mean this place. */
   reachKm: number;
-  /** Every name that it answers to, as folded words, with `|` between names. */
+  /** Spellings of its name, its keywords and its house address, as folded words separated by `|`. */
   names: string;
+  /** Its translated, former and informal names, in the format of `names`. */
+  aliases: string;
   /** The folded words of its street. */
   street: string;
   /** Shared by the stretches of one long road. */

@@ -8,6 +8,8 @@ const POINTS_PER_DOUBLED_REACH = 0.25;
 /** A name that has other diacritics than those typed ranks lower, but is not hidden. */
 const DIACRITIC_POINTS = 3;
 
+/** Below 1, so that a place with this name outranks one that has it only as `name:en` or `old_name`. */
+const EXACT_ALIAS_FIT = 0.85;
 const PART_OF_NAME = 0.35;
 const PER_SHARE_OF_NAME = 0.4;
 const START_OF_NAME = 0.1;
@@ -20,6 +22,9 @@ const LONE_SYLLABLE_SHARE = 0.4;
 const SYLLABLE_LETTERS = 5;
 /** A shop on Lê Lợi is a poor answer to "Lê Lợi". */
 const STREET_ONLY_SHARE = 0.3;
+
+const parseNames = (column: string): string[][] =>
+  column.split('|').map(name => name.split(' '));
 
 /** The longest run of the query's words, from `from` on, that a name holds in the same order. */
 function phraseIn(
@@ -58,10 +63,14 @@ function phraseIn(
  * recur everywhere, so it is phrases that count: "Hà Nội" hardly fits "Nội thất Thanh Hà".
  */
 export function fitOf(place: PlaceRow, query: readonly string[]): number {
-  const names = place.names.split('|').map(name => name.split(' '));
+  const ownNames = parseNames(place.names);
+  const aliases = parseNames(place.aliases);
   const joined = query.join('');
-  if (names.some(name => name.join('') === joined)) return 1;
+  const equalsQuery = (name: string[]) => name.join('') === joined;
+  if (ownNames.some(equalsQuery)) return 1;
+  if (aliases.some(equalsQuery)) return EXACT_ALIAS_FIT;
 
+  const names = [...ownNames, ...aliases];
   const street = place.street.split(' ');
   let fit = PER_EXTRA_PHRASE;
   let named = false;

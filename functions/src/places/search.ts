@@ -5,7 +5,7 @@ import { wholeNameToken, type PlaceRow } from './layout';
 import type { PlaceIndex } from './placeIndex';
 import { fitOf, markedWords, scoreOf } from './rank';
 import { readingsOf, type Reading } from './readings';
-import { withoutKeystrokes } from './words';
+import { withoutKeystrokes, wordsOf } from './words';
 
 const MAX_RESULTS = 10;
 const NEAREST_CANDIDATES = 30;
@@ -17,9 +17,14 @@ const CONVINCING_FIT = 0.8;
 const LOOSER_READING_POINTS = 1.5;
 /** A place is often mapped twice, as a point and as a building. */
 const SAME_PLACE_M = 150;
+/** The shortest name of a street or an area, in syllables. */
+const MIN_NAME_WORDS = 2;
+/** As in "so 5 ngo 120 duong hoang quoc viet". */
+const MAX_STREET_ADDRESS_WORDS = 8;
 
 interface Hit {
   place: PlaceRow;
+  fit: number;
   score: number;
 }
 
@@ -56,6 +61,7 @@ function findHits(index: PlaceIndex, text: string, near: LatLon): Hit[] {
       convinced ||= fit >= CONVINCING_FIT;
       hits.push({
         place,
+        fit,
         score: scoreOf(place, fit, reading.near, typedMarks) - handicap,
       });
     }
@@ -65,11 +71,29 @@ function findHits(index: PlaceIndex, text: string, near: LatLon): Hit[] {
   return hits;
 }
 
-const isSame = (a: PlaceRow, b: PlaceRow): boolean =>
-  a.road !== null || b.road !== null
-    ? a.road === b.road
-    : a.name === b.name &&
-      distanceM(a, b) < SAME_PLACE_M * Math.max(1, Math.sqrt(a.reachKm));
+/** Finds the street or house that `text` starts with, for an address that ends in an unmapped area. */
+function findLeadingStreet(
+  index: PlaceIndex,
+  text: string,
+  near: LatLon,
+): Hit[] {
+  const words = wordsOf(text)
+    .slice(0, -MIN_NAME_WORDS)
+    .slice(0, MAX_STREET_ADDRESS_WORDS);
+  for (let length = words.length; length >= MIN_NAME_WORDS; length--) {
+    const hits = findHits(index, words.slice(0, length).join(' '), near).filter(
+      ({ place, fit }) =>
+        fit === 1 && (place.kind === 'street' || place.kind === 'address'),
+    );
+    if (hits.length > 0) return hits;
+  }
+  return [];
+}
+
+const isSamePlace = (a: PlaceRow, b: PlaceRow): boolean =>
+  (a.road !== null && a.road === b.road) ||
+  (a.name === b.name &&
+    distanceM(a, b) < SAME_PLACE_M * Math.max(1, Math.sqrt(a.reachKm)));
 
 /** The places that a text most likely means, best first. */
 export function findPlaces(
@@ -91,9 +115,10 @@ export function findPlaces(
       near,
     );
   }
+  if (hits.length === 0) hits = findLeadingStreet(index, text, near);
   const best: PlaceRow[] = [];
   for (const { place } of hits.sort((a, b) => b.score - a.score)) {
-    if (!best.some(other => isSame(place, other))) best.push(place);
+    if (!best.some(other => isSamePlace(place, other))) best.push(place);
     if (best.length === MAX_RESULTS) break;
   }
   return best.map(({ name, address, kind, lat, lon }) => ({

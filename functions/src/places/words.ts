@@ -17,6 +17,7 @@ const SHORT_FORMS = new Map(
     danang: 'da nang',
     dbp: 'dien bien phu',
     dh: 'dai hoc',
+    dhqg: 'dai hoc quoc gia',
     hanoi: 'ha noi',
     hcm: 'ho chi minh',
     hcmc: 'thanh pho ho chi minh',
@@ -58,6 +59,7 @@ const NUMBERED = {
   dt: 'tinh lo',
   'duong tinh': 'tinh lo',
   hl: 'huong lo',
+  vd: 'vanh dai',
 };
 const BEFORE_NUMBER = new RegExp(
   `\\b(${Object.keys(NUMBERED).join('|')}) ?0?(?=\\d)`,
@@ -75,6 +77,17 @@ const SPELLINGS: readonly [RegExp, string][] = [
   [/\bquoc lo 1a\b/g, 'quoc lo 1'],
   [/\bq (?=[a-z]{2})/g, 'quan '],
   [/\bp (?=[a-z]{2})/g, 'phuong '],
+  [/\bng (?=[a-z])/g, 'nguyen '],
+  // A junction's arm count is written as a digit or as a word.
+  [/\bnga 3\b/g, 'nga ba'],
+  [/\bnga 4\b/g, 'nga tu'],
+  [/\bnga 5\b/g, 'nga nam'],
+  [/\bnga 6\b/g, 'nga sau'],
+  [/\bnga 7\b/g, 'nga bay'],
+  [/\b(bung binh|vong xuyen)\b/g, 'vong xoay'],
+  // Co.opmart, Co.op Mart and Coopmart.
+  [/\bco ?op ?(mart|food|xtra)\b/g, 'coop $1'],
+  [/\bco op\b/g, 'coop'],
 ];
 
 /** A text's words, folded, with short forms written out. A house number such as `12/3` is one word. */

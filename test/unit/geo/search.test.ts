@@ -24,6 +24,25 @@ beforeAll(async () => {
       amenity: 'marketplace',
       name: 'Chợ Bến Thành',
     })
+    .way('0,1000 500,1000', { name: 'Nguyễn Huệ' })
+    .node('0,900', {
+      tourism: 'attraction',
+      name: 'វាល',
+      'name:en': 'Nguyen Hue',
+    })
+    .way('0,1200 40,1200 20,1240 0,1200', {
+      junction: 'roundabout',
+      name: 'Công trường Dân Chủ',
+    })
+    .way('0,1300 500,1300', { name: 'Đường Vành đai 3' })
+    .node('0,1400', { junction: 'yes', name: 'Ngã tư An Sương' })
+    .node('0,1500', {
+      shop: 'supermarket',
+      name: 'Co.opmart Cống Quỳnh',
+      'addr:street': 'Cống Quỳnh, Quận 1',
+      'addr:district': '1',
+    })
+    .node('0,1600', { shop: 'tyres', name: 'Minh Phát' })
     .node('300,10', {
       'addr:housenumber': '45A',
       'addr:street': 'Đường Lê Lợi',
@@ -84,6 +103,12 @@ test.each([
   ['hoà đường', 'Hòa Đường'],
   ['cây xăng gần đây', 'Petrolimex 1'],
   ['tram sac', 'Trạm sạc VinFast'],
+  ['vá xe', 'Minh Phát'],
+  ['ng hue', 'Nguyễn Huệ'],
+  ['vd3', 'Đường Vành đai 3'],
+  ['nga 4 an suong', 'Ngã tư An Sương'],
+  ['bung binh dan chu', 'Công trường Dân Chủ'],
+  ['coop mart cong quynh', 'Co.opmart Cống Quỳnh'],
 ])('%s finds %s first', (text, name) => {
   expect(search(text)[0].name).toBe(name);
 });
@@ -103,6 +128,29 @@ test('a house that is not mapped falls back to its street', () => {
     kind: 'street',
     name: expect.stringMatching(/^(Đường )?Lê Lợi/),
   });
+});
+
+test('a place with the name outranks a nearer one that has it as an alias', () => {
+  expect(search('nguyen hue').map(({ kind }) => kind)).toEqual([
+    'street',
+    'place',
+  ]);
+});
+
+test('a name in another script is displayed as its Latin alias', () => {
+  expect(search('វាល')[0].name).toBe('Nguyen Hue');
+});
+
+test('an address lists each area once', () => {
+  expect(search('coopmart')[0].address).toBe('Cống Quỳnh, Quận 1');
+});
+
+test('an address that ends in an unmapped area finds its house', () => {
+  expect(search('45a le loi cau giay')[0].name).toBe('45A Đường Lê Lợi');
+});
+
+test('an unmapped hospital does not fall back to other hospitals', () => {
+  expect(search('benh vien tu du')).toEqual([]);
 });
 
 test('a town after a name moves the search there', () => {

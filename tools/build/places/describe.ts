@@ -7,8 +7,10 @@ import type { Tags } from '../../osm/elements';
 export interface Description {
   kind: FoundPlace['kind'];
   name: string;
-  /** Other names, and what people call this sort of place. */
+  /** Translated, former and informal names. */
   aliases: string[];
+  /** The brand, and the search terms for the category. */
+  keywords?: string[];
   /** How far away someone might be and still mean this place. */
   reachKm: number;
   houseNumber?: string;
@@ -62,10 +64,12 @@ const CATEGORIES = new Map(Object.entries<Category>({
   'amenity=pharmacy':         [1, 'nha thuoc', 'hieu thuoc'],
   'amenity=place_of_worship': [2],
   'amenity=police':           [1, 'cong an'],
+  'amenity=post_office':      [1, 'buu dien'],
   'amenity=restaurant':       [1, 'nha hang', 'quan an'],
   'amenity=school':           [2, 'truong hoc'],
   'amenity=townhall':         [3, 'uy ban nhan dan'],
   'amenity=university':       [8, 'dai hoc', 'truong dai hoc'],
+  'amenity=vehicle_inspection': [4, 'dang kiem', 'trung tam dang kiem'],
   'highway=bus_stop':         [0.1, 'tram xe buyt'],
   'landuse=industrial':       [8],
   'leisure=park':             [4, 'cong vien'],
@@ -73,8 +77,9 @@ const CATEGORIES = new Map(Object.entries<Category>({
   'railway=station':          [10, 'ga', 'nha ga'],
   'shop=car_repair':          [1, 'sua xe', 'gara'],
   'shop=mall':                [8, 'trung tam thuong mai'],
-  'shop=motorcycle_repair':   [1, 'sua xe'],
+  'shop=motorcycle_repair':   [1, 'sua xe', 'va xe'],
   'shop=supermarket':         [2, 'sieu thi'],
+  'shop=tyres':               [1, 'va xe', 'va lop', 'va vo', 'lop xe'],
   'tourism=attraction':       [10],
   'tourism=guest_house':      [1, 'nha nghi'],
   'tourism=hotel':            [1, 'khach san'],
@@ -145,7 +150,8 @@ function classify(tags: Tags): Description | null {
     return {
       kind: stop,
       name,
-      aliases: [...aliases, ...STOP_WORDS[stop]],
+      aliases,
+      keywords: [...present([tags.brand]), ...STOP_WORDS[stop]],
       reachKm: 1,
     };
   }
@@ -173,8 +179,9 @@ function classify(tags: Tags): Description | null {
   return {
     kind: 'place',
     name: untitled ? t('directions.station', { name }) : name,
-    aliases: [
-      ...(untitled ? [] : aliases),
+    aliases: untitled ? [] : aliases,
+    keywords: [
+      ...present([tags.brand]),
       ...categories.flatMap(([, ...typedAs]) => typedAs),
     ],
     reachKm: Math.max(...categories.map(([reachKm]) => reachKm)),

@@ -20,6 +20,7 @@ export interface Entry extends Description, LatLon {
 
 const MAX_NAME_LENGTH = placeSchema.shape.name.maxLength!;
 const MAX_ADDRESS_LENGTH = placeSchema.shape.address.maxLength!;
+const LATIN_OR_DIGIT = /[\p{Script=Latin}\d]/u;
 
 function spellingsOf(name: string, kind: Entry['kind']): string[] {
   const words = wordsOf(name);
@@ -36,49 +37,57 @@ function spellingsOf(name: string, kind: Entry['kind']): string[] {
   return [bare, full, `duong ${bare.replace(/^so /, '')}`];
 }
 
-/** What a place is found by. */
-export function termsOf({
+/** Returns the searchable columns of a place's row, and its FTS5 tokens. */
+export function getSearchTerms({
   kind,
   name,
   aliases,
+  keywords = [],
   houseNumber,
   street = '',
 }: Entry) {
   const streetWords = withoutStreetTitle(wordsOf(street));
-  const names = new Set(
-    [...new Set([name, ...aliases])].flatMap(each => spellingsOf(each, kind)),
-  );
+  const getSpellings = (texts: string[]) =>
+    new Set(texts.flatMap(text => spellingsOf(text, kind)).filter(Boolean));
+  const names = getSpellings([name, ...keywords]);
   if (houseNumber)
     names.add(wordsOf([houseNumber, ...streetWords].join(' ')).join(' '));
-  names.delete('');
+  const aliasSpellings = [
+    ...getSpellings(aliases.filter(alias => alias !== name)),
+  ].filter(spelling => !names.has(spelling));
 
   const tokens = new Set(streetWords);
-  for (const each of names) {
-    const words = each.split(' ');
+  for (const spelling of [...names, ...aliasSpellings]) {
+    const words = spelling.split(' ');
     for (const word of words) tokens.add(word);
     tokens.add(wholeNameToken(words));
   }
   if (kind === 'locality') tokens.add(LOCALITY_TOKEN);
   return {
     names: [...names].join('|'),
+    aliases: aliasSpellings.join('|'),
     street: streetWords.join(' '),
     tokens: [...tokens].join(' '),
   };
 }
 
-/** What a place is shown as. */
-export function labelOf(
-  { kind, name, houseNumber, street }: Entry,
+/** Returns the displayed name and address. A name in another script gives way to a Latin alias. */
+export function getLabel(
+  { kind, name, aliases, houseNumber, street = '' }: Entry,
   areas: readonly string[],
 ) {
+  const displayName =
+    [name, ...aliases].find(text => LATIN_OR_DIGIT.test(text)) ?? name;
   const house = houseNumber ? `${houseNumber} ${street}` : street;
-  const parts = [kind !== 'address' && house, ...areas];
+  // `addr:street` often holds a whole address, which repeats the areas.
+  const parts = (kind === 'address' ? areas : [house, ...areas]).flatMap(part =>
+    part.normalize().split(', '),
+  );
   return {
-    name: name.normalize().slice(0, MAX_NAME_LENGTH),
+    name: displayName.normalize().slice(0, MAX_NAME_LENGTH),
     address: [...new Set(parts)]
       .filter(Boolean)
       .join(', ')
-      .normalize()
       .slice(0, MAX_ADDRESS_LENGTH),
   };
 }

@@ -87,6 +87,15 @@ function commonest(values: string[]): string {
   return [...counts].reduce((a, b) => (b[1] > a[1] ? b : a))[0];
 }
 
+/** Drivers call the roundabout of `Công trường Dân Chủ` or `Ngã sáu Dân Chủ` "vòng xoay Dân Chủ". */
+function getRoundaboutAliases(tags: Tags): string[] {
+  if (tags.junction !== 'roundabout') return [];
+  const bareName = /^(?:cong truong|quang truong|nga \S+) (.+)/.exec(
+    wordsOf(nameOf(tags)).join(' '),
+  )?.[1];
+  return bareName ? [`vong xoay ${bareName}`] : [];
+}
+
 /** Joins the many ways of a street into one search result. */
 export class Streets {
   private readonly namings = new Map<string, Naming>();
@@ -99,7 +108,7 @@ export class Streets {
 
   add(tags: Tags, roadClass: RoadClass, line: () => LatLon[]): void {
     const refs = tags.ref?.split(';').filter(ref => /\D/.test(ref)) ?? [];
-    const names = [...namesOf(tags), ...refs];
+    const names = [...namesOf(tags), ...refs, ...getRoundaboutAliases(tags)];
     const structure = tags['bridge:name'] ?? tags['tunnel:name'];
     // A ramp is named after the road that it leads to.
     const minor =

@@ -2,7 +2,7 @@ import Database from 'libsql';
 import { curvePosition, TIERS } from '../../../functions/src/places/layout';
 import { STOP_KINDS } from '../../../src/core/api/geo';
 import { startProgress } from '../../cli/progress';
-import { labelOf, termsOf, type Entry } from './entry';
+import { getLabel, getSearchTerms, type Entry } from './entry';
 
 /** One call into SQLite costs more than several rows do, so rows travel as JSON arrays. */
 const BATCH_ROWS = 2000;
@@ -11,7 +11,7 @@ const SCHEMA = `
   PRAGMA journal_mode = OFF;
   PRAGMA synchronous = OFF;
   PRAGMA temp_store = FILE;
-  CREATE TABLE places (id INTEGER PRIMARY KEY, lat, lon, kind, name, address, reachKm, road, names, street);
+  CREATE TABLE places (id INTEGER PRIMARY KEY, lat, lon, kind, name, address, reachKm, road, names, aliases, street);
   CREATE TEMP TABLE unsorted (position, entry);
   BEGIN;`;
 
@@ -46,7 +46,7 @@ export class PlaceWriter {
   /** Returns the number of places. */
   finish(areasOf: (entry: Entry) => string[]): number {
     this.unsorted.flush();
-    const places = this.inserter('places', 10);
+    const places = this.inserter('places', 11);
     const tiers = Object.entries(TIERS).map(([table, leastKm]) => {
       this.db.exec(`CREATE VIRTUAL TABLE ${table} USING ${FTS5}`);
       return {
@@ -65,8 +65,8 @@ export class PlaceWriter {
       const [position, json] = row as [number, string];
       const entry = JSON.parse(json) as Entry;
       const { lat, lon, kind, reachKm, road } = entry;
-      const { name, address } = labelOf(entry, areasOf(entry));
-      const { names, street, tokens } = termsOf(entry);
+      const { name, address } = getLabel(entry, areasOf(entry));
+      const { names, aliases, street, tokens } = getSearchTerms(entry);
       id = Math.max(id + 1, position);
       places.add([
         id,
@@ -78,6 +78,7 @@ export class PlaceWriter {
         reachKm,
         road,
         names,
+        aliases,
         street,
       ]);
       for (const tier of tiers) {
