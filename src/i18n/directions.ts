@@ -26,11 +26,20 @@ const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth', 'seven
 const TITLED =
   /^(phố|đại lộ|xa lộ|quốc lộ|tỉnh lộ|hương lộ|liên tỉnh|cao tốc|tuyến|cầu|hầm|hẻm|ngõ|ngách|kiệt|đèo|phà|lối|nút giao|vòng xoay|vòng xuyến|công trường|quảng trường) /i;
 const ROUTE_NUMBER = /^[A-ZĐ]{2,3}[. ]?\d/;
+/** Like "đường", these titles are lower case in mid-sentence. */
+const STREET_TITLE = /^(Phố|Hẻm|Ngõ|Ngách|Kiệt) /;
 
-const streetPhrase = (name: string): string =>
+const stripDefaultTitle = (name: string): string =>
+  name.replace(/^đường /i, '');
+
+const formatStreet = (name: string): string =>
   TITLED.test(name) || ROUTE_NUMBER.test(name)
-    ? name
-    : t('directions.street', { name: name.replace(/^đường /i, '') });
+    ? name.replace(STREET_TITLE, title => title.toLowerCase())
+    : t('directions.street', { name: stripDefaultTitle(name) });
+
+/** The ways of one street are mapped with and without "Đường", and in different letter case. */
+export const isSameStreet = (a: string, b: string): boolean =>
+  stripDefaultTitle(a).toLowerCase() === stripDefaultTitle(b).toLowerCase();
 
 function actionOf({ maneuver, bearingDeg = 0, exit }: Turn): string {
   switch (maneuver) {
@@ -70,7 +79,7 @@ export function instructionOf(turn: Turn): string {
     street && maneuver !== 'ferry'
       ? t(`directions.${joinerOf(turn)}`, {
           action,
-          street: streetPhrase(street),
+          street: formatStreet(street),
         })
       : action;
   return toward

@@ -1,6 +1,10 @@
 import type { Maneuver, RouteStep } from '../../../src/core/api/geo';
 import { angleBetween, type Line } from '../../../src/core/roads/line';
-import { instructionOf, type Turn } from '../../../src/i18n/directions';
+import {
+  instructionOf,
+  isSameStreet,
+  type Turn,
+} from '../../../src/i18n/directions';
 import type { Leg, ValhallaManeuver } from './valhalla';
 
 /** Valhalla's manoeuvre types, from its directions.proto. The rest are `straight`. */
@@ -56,6 +60,7 @@ export function stepsOf(legs: readonly Leg[], line: Line): RouteStep[] {
         timeS: raw.time,
       };
       const last = drafts.at(-1);
+      const sameStreet = !!last && isSameStreet(last.street, draft.street);
       if (last?.maneuver === 'roundabout' && raw.type === ROUNDABOUT_EXIT) {
         Object.assign(last, {
           street: draft.street,
@@ -70,11 +75,11 @@ export function stepsOf(legs: readonly Leg[], line: Line): RouteStep[] {
       } else if (
         last &&
         raw.type === CONTINUE &&
-        [last.street, ''].includes(draft.street)
+        (sameStreet || !draft.street)
       ) {
         last.timeS += draft.timeS;
       } else {
-        drafts.push({ ...draft, sameStreet: draft.street === last?.street });
+        drafts.push({ ...draft, sameStreet });
       }
     }
     legStart += points.length - 1;

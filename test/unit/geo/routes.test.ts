@@ -160,6 +160,17 @@ describe('who may use a road', () => {
     expect(await keptOff(routes)).toEqual([]);
   });
 
+  test('a motorbike takes an ordinary ramp that is drawn over an expressway ramp', async () => {
+    const routes = await open(
+      withBypass({ highway: 'motorway_link' }).way('0,0 2001,0 4000,0', {
+        highway: 'primary_link',
+      }),
+    );
+    const [route] = await routes('motorbike');
+    expect(passes(route, '2001,0')).toBe(true);
+    expect(passes(route, '2000,0')).toBe(false);
+  });
+
   test('a motorbike does not start on an expressway, nor a truck under a low roof', async () => {
     const routes = await open(
       withBypass({ highway: 'motorway', maxheight: '3' }).way(
@@ -231,6 +242,23 @@ describe('tolls', () => {
     expect((await routes('car_under9', { stations }))[0].tollIds).toEqual([
       'new',
     ]);
+  });
+});
+
+describe('the instruction for a left turn', () => {
+  test.each([
+    ['Lê Lợi', 'Đường Lê Lợi', 'Rẽ trái, đi tiếp trên đường Lê Lợi'],
+    ['Lê Lợi', 'Phố Huế', 'Rẽ trái vào phố Huế'],
+    ['Lê Lợi', '\u00d0ường \u00d0ồng Khởi', 'Rẽ trái vào đường Đồng Khởi'],
+  ])('from %s to %s', async (fromStreet, toStreet, expected) => {
+    const routes = await open(
+      new Sketch()
+        .way('-1500,0 0,0', { name: fromStreet })
+        .way('0,0 1500,0', { name: 'Hàm Nghi' })
+        .way('0,0 0,1500', { name: toStreet }),
+    );
+    const [{ steps }] = await routes('car_under9', { to: '0,1000' });
+    expect(steps[1].instructionVi).toBe(expected);
   });
 });
 

@@ -50,7 +50,8 @@ function roadTags(
   points: LatLon[],
   inStreetGrid: StreetGrid,
 ) {
-  const name = nameOf(tags);
+  // U+00D0 (Eth) is a common typing error for U+0110 (Đ), and is not a Vietnamese letter to a speech engine.
+  const name = nameOf(tags).replaceAll('\u00d0', '\u0110');
   const highway =
     road.class === 'residential' && ALLEY_NAME.test(name)
       ? 'service'
