@@ -30,6 +30,12 @@ export class CameraControl {
     this.sent = null;
   }
 
+  /** The centre and zoom that were last set; null if a gesture has moved the map since. */
+  getKnownView(): Pick<MapCamera, 'centre' | 'zoom'> | null {
+    const { centre, zoom } = this.sent ?? {};
+    return centre && zoom !== undefined ? { centre, zoom } : null;
+  }
+
   resize(size: LayoutRectangle): void {
     this.size = size;
     this.flush(0);

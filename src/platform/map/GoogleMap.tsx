@@ -34,6 +34,9 @@ export function GoogleMap({ ref, initialCamera, ...props }: MapViewProps) {
 
   // The region in the event is the box around a tilted view, so its middle is not the camera's.
   async function reportSettled() {
+    // Each follow-mode frame fires this event, so a known view skips the native query.
+    const knownView = camera.getKnownView();
+    if (knownView) return onSettle?.(knownView);
     const view = await map.current?.getCamera().catch(() => null);
     if (view?.zoom)
       onSettle?.({ centre: pointOf(view.center), zoom: view.zoom });

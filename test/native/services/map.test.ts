@@ -163,3 +163,13 @@ test('reports the driver’s own touches, and where the view came to rest', asyn
   expect(heard.onLongPress).toHaveBeenCalledWith(CENTRE);
   expect(heard.onSettle).toHaveBeenCalledWith({ centre: CENTRE, zoom: 14 });
 });
+
+test('reports a programmatic move as settled without querying the native camera', async () => {
+  const onSettle = jest.fn();
+  const { handle, send, makeReady } = mount({ onSettle });
+  await makeReady();
+  handle.moveCamera({ centre: CENTRE, zoom: 17 }, 0);
+  await send('onRegionChangeComplete', { region: {} });
+  expect(onSettle).toHaveBeenCalledWith({ centre: CENTRE, zoom: 17 });
+  expect(phone.native.RNMapsAirModule.getCamera).not.toHaveBeenCalled();
+});
