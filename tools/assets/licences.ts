@@ -14,7 +14,7 @@ const manifestIn = (
   JSON.parse(readFileSync(join(folder, 'package.json'), 'utf8'));
 
 /** The licence and copyright holder of each library that the app depends on, where its package says. */
-export const listLibraries = () =>
+const listLibraries = () =>
   Object.keys(manifestIn('.').dependencies).map(name => {
     const folder = join('node_modules', name);
     const file = readdirSync(folder).find(entry => /^licen[cs]e/i.test(entry));
