@@ -1,4 +1,5 @@
 import type { LatLon } from '../../src/core/geo/point';
+import { CHO_LON_MAIN_STREET } from './choLon';
 import {
   FRONTAGE_CAMERA_M,
   FRONTAGE_ROAD,
@@ -97,6 +98,12 @@ export const DRIVES = {
     hint: 'Report one here, publish it, and drive past again.',
     speedKmh: 40,
     path: path([grid(-1800, 200), grid(-1800, 1350)]),
+  },
+  streetGrid: {
+    title: 'Chợ Lớn, with no signs',
+    hint: 'The limit is estimated from the street grid, and speeding counts.',
+    speedKmh: 58,
+    path: path(CHO_LON_MAIN_STREET),
   },
   town: {
     title: 'Through Nhơn Trạch',

@@ -2,6 +2,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Papa from 'papaparse';
 import { joined } from './area';
+import { choLon } from './choLon';
 import { expressway } from './expressway';
 import { nationalRoad } from './nationalRoad';
 import { osmXml } from './osm';
@@ -11,7 +12,7 @@ import { vungTau } from './vungTau';
 
 export { DRIVES, SPOTS } from './drives';
 
-const region = joined(saigon, nationalRoad, expressway, vungTau);
+const region = joined(saigon, nationalRoad, expressway, vungTau, choLon);
 
 export const sampleScenery = () => sceneryOf(region);
 

@@ -34,7 +34,7 @@ export const satellite = still('satellite', 'city', 50, {
   mapLayer: 'satellite',
 });
 export const lowerLimit = still('lower-limit', 'town', 22);
-export const estimatedLimit = still('estimated-limit', 'quietStreet', 20);
+export const estimatedLimit = still('estimated-limit', 'streetGrid', 35);
 export const toll = still('toll', 'toll', 36, { etcBalanceVnd: 10_000 });
 export const truckAtNight = still('low-bridge-night', 'lowBridge', 32, {
   vehicle: 'truck_heavy',

@@ -57,6 +57,7 @@ test('the region builds whole, with every kind of hazard', () => {
 
 test.each([
   ['quietStreet', []],
+  ['streetGrid', ['speeding']],
   ['expressway', ['camera Cao tốc, km 3']],
   ['frontageRoad', ['camera Đường Song Hành']],
   [
