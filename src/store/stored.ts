@@ -88,7 +88,11 @@ export function retryUnsaved(): void {
   useUnsaved.getState().names.forEach(name => entries.get(name)?.save());
 }
 
-/** Back to a fresh install. Road data belongs to no one, and stays. */
+/** Resets every persisted store to its initial state. The road data cache is kept. */
 export function resetStored(): void {
+  readAtLaunch.clear();
   entries.forEach(entry => entry.reset());
+  // A store whose module Metro has not evaluated yet has a row but no entry.
+  const unloadedNames = NAMES.filter(name => !entries.has(name));
+  services().storage.remove(unloadedNames).catch(console.warn);
 }
