@@ -8,6 +8,7 @@
 }
 @font-face {
   font-family: BeVietnamPro-ExtraBold;
+  font-weight: 800;
   src: url('@expo-google-fonts/be-vietnam-pro/800ExtraBold/BeVietnamPro_800ExtraBold.ttf');
 }
 @font-face {

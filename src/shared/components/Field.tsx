@@ -25,6 +25,8 @@ export function Field({ label, unit, hint, error, onBlur, ...input }: Props) {
           accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={use(MaxTextScale)}
           keyboardAppearance="dark"
+          // iOS does not move a self-scrolling multiline input above the keyboard.
+          scrollEnabled={!input.multiline}
           placeholderTextColor={colors.secondary}
           selectionColor={colors.accent}
           onFocus={() => setFocused(true)}

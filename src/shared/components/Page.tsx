@@ -62,6 +62,8 @@ export function Page({
         {scroll ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            // The iOS number pad has no return key.
+            keyboardDismissMode="interactive"
             contentContainerStyle={styles.content}
           >
             {children}

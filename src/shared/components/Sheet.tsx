@@ -66,6 +66,7 @@ export function Sheet({
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
         contentContainerStyle={styles.content}
       >
         {children}
@@ -96,6 +97,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.md },
   title: { flex: 1, alignSelf: 'center' },
   close: { margin: -space.sm },
+  scrollView: { flexGrow: 0 },
   content: { gap: space.md, paddingHorizontal: space.md },
   footer: { gap: space.sm, paddingHorizontal: space.md },
 });

@@ -39,11 +39,14 @@ export const mirrored = (body: string): string =>
 /** Half the height of a digit, as a share of the font size. */
 const HALF_DIGIT = 0.37;
 
-/** Lettering centred on a point. It takes our own figures and names, never a user's text. */
+/**
+ * An SVG text element centred on `[x, y]`. `text` is not escaped: never pass user input.
+ * On iOS, react-native-svg selects the Regular face unless `font-weight` is set.
+ */
 export const lettering = (
   text: string,
   size: number,
   [x, y]: readonly [number, number] = [50, 50],
   fill: string = paint.black,
 ): string =>
-  `<text x="${x}" y="${y + size * HALF_DIGIT}" text-anchor="middle" font-family="${fonts.extraBold}" font-size="${size}" fill="${fill}">${text}</text>`;
+  `<text x="${x}" y="${y + size * HALF_DIGIT}" text-anchor="middle" font-family="${fonts.extraBold}" font-weight="800" font-size="${size}" fill="${fill}">${text}</text>`;

@@ -34,6 +34,9 @@ export function SliderRow({
   return (
     <View style={styles.row}>
       <Slider
+        // The native slider view reads only the accessibility* props.
+        accessibilityLabel={label}
+        accessibilityValue={{ text: format(value) }}
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={Math.round((range.max - range.min) / step)}
