@@ -11,6 +11,10 @@ import type { Alert, HazardAhead } from './types';
 
 const CAMERA_S = 20;
 const CAMERA_NEAR_M = 150;
+/** Bounds the second tone's distance after a long gap between fixes. */
+const MAX_CAMERA_NEAR_M = 250;
+/** The next interval between fixes may cover this much more than the last. */
+const STEP_MARGIN_M = 20;
 const SIGN_M = 200;
 const SIGN_S = 10;
 /** Room to turn off before a low bridge. */
@@ -42,6 +46,10 @@ function alertDistanceM(
     ? warningM(SIZE_LIMIT_M, SIZE_LIMIT_S, speedMps)
     : warningM(SIGN_M, SIGN_S, speedMps);
 }
+
+/** The second tone comes early if the next fix, about `stepM` further on, could be past the camera. */
+const getCameraNearM = (stepM: number): number =>
+  Math.min(Math.max(CAMERA_NEAR_M, stepM + STEP_MARGIN_M), MAX_CAMERA_NEAR_M);
 
 /** How far ahead the rules need to see. */
 export function reachAt(speedMps: number, cameraWarnM: number): Reach {
@@ -76,6 +84,7 @@ function isSpoken(
 export class HazardAlerts {
   private readonly passes = new Passes();
   private readonly repeats = new Repeats();
+  private previousOdometerM = 0;
 
   /** `odometerM` is the last dead-reckoned reading. */
   handleGpsLoss(odometerM: number): void {
@@ -91,6 +100,8 @@ export class HazardAlerts {
   ): { ahead: HazardAhead[]; alerts: Alert[] } {
     const ahead: HazardAhead[] = [];
     const alerts: Alert[] = [];
+    const cameraNearM = getCameraNearM(now.odometerM - this.previousOdometerM);
+    this.previousOdometerM = now.odometerM;
     sightings.forEach(sighting => {
       const { hazard, sideRoad } = sighting;
       const distanceM = Math.max(0, sighting.distanceM);
@@ -102,7 +113,7 @@ export class HazardAlerts {
         (now.speedMps > 0 || hazard.kind !== 'sign') &&
         !setsLimit(hazard) &&
         distanceM <= alertDistanceM(hazard, now.speedMps, cameraWarnM);
-      const near = hazard.kind === 'camera' && distanceM <= CAMERA_NEAR_M;
+      const near = hazard.kind === 'camera' && distanceM <= cameraNearM;
 
       if (due && sideRoad && !pass.shown) {
         pass.shown = true;

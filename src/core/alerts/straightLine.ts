@@ -5,7 +5,7 @@ import { VERGE_M } from '../roads/ownership';
 import { HEADING_DEG } from './locator';
 import type { World } from './world';
 
-export interface LineCandidate {
+interface LineCandidate {
   hazard: Hazard;
   /** Distance from the line's origin to the hazard's projection on the line. */
   aheadM: number;

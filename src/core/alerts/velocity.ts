@@ -14,7 +14,7 @@ const BASELINE_MS = 20_000;
 const SHORTEST_BASELINE_S = 2;
 const MEASURED_HEADING_ERROR_DEG = 25;
 
-export interface Velocity {
+interface Velocity {
   speedMps: number;
   headingDeg: number | null;
   headingErrorDeg: number;

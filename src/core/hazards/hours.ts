@@ -40,7 +40,7 @@ function parseSpan(word: string): Span | null {
     : null;
 }
 
-export function parseHours(text: string): Rule[] | null {
+function parseHours(text: string): Rule[] | null {
   const rules: Rule[] = [];
   const plain = text
     .toLowerCase()

@@ -43,6 +43,8 @@ export class LimitAlerts {
     signs: Signs,
     runs: readonly Run[],
   ): { rules: Rules; alerts: Alert[] } {
+    if (now.odometerM < this.odometerM - SETTLE_M)
+      this.rewindOdometer(now.odometerM);
     const { rules: held, signs: before } = this;
     const here = runs[0]!;
     const zoneSign =
@@ -88,6 +90,13 @@ export class LimitAlerts {
       if (sign) this.passed.push({ sign, atM: now.odometerM });
     }
     return { rules: here, alerts };
+  }
+
+  /** Discards what was recorded beyond `odometerM`, after dead reckoning overshot the real position. */
+  private rewindOdometer(odometerM: number): void {
+    this.passed = this.passed.filter(({ atM }) => atM <= odometerM);
+    this.odometerM = odometerM;
+    this.agreedAtM = odometerM;
   }
 
   private ifJustPassed(

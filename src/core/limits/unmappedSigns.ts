@@ -13,6 +13,8 @@ const TURN_OFF_DEG = 65;
 const TURN_OFF_M = 40;
 /** At this range a heading error of about 2° already moves a sign out of the corridor. */
 const LOOKBEHIND_M = 1000;
+/** A roadside sign up to this far ahead is outside the lookahead cone, so it counts as passed. */
+const ABREAST_M = 20;
 
 /** Applies to `signs` the limit and zone signs on a straight line behind the vehicle, furthest first. */
 export function applySignsBehind(
@@ -21,7 +23,7 @@ export function applySignsBehind(
   { world, vehicle }: Surroundings,
 ): Signs {
   if (headingDeg === null) return signs;
-  const origin = travel(position, LOOKBEHIND_M, headingDeg + 180);
+  const origin = travel(position, LOOKBEHIND_M - ABREAST_M, headingDeg + 180);
   return findHazardsNearLine(world, origin, headingDeg, LOOKBEHIND_M)
     .filter(({ inCorridor, aheadM }) => inCorridor && aheadM < LOOKBEHIND_M)
     .sort((a, b) => a.aheadM - b.aheadM)

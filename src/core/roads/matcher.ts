@@ -42,7 +42,7 @@ interface Guess {
 }
 
 /** What is known beforehand of the roads that this driver will take. */
-export interface Habits {
+interface Habits {
   straightOn: StraightOn;
   /** Whether an arc is off the route being followed. */
   strays(arc: Arc): boolean;

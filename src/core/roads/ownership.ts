@@ -133,7 +133,9 @@ export function standsOnRoute(
   const atAnEnd = foot.alongM === 0 || foot.alongM >= route.lengthM;
   if (atAnEnd && !foot.abreast) return false;
   const spot = route.pointAt(foot.alongM);
-  const under = graph.running(spot, ROUTE_SLACK_M, foot.bearingDeg);
+  let under = graph.running(spot, ROUTE_SLACK_M, foot.bearingDeg);
+  // A simplified route, or one from a newer build than the cached cells, can run beside its road.
+  if (under.length === 0) under = graph.running(spot, VERGE_M, foot.bearingDeg);
   if (under.length === 0) return isUncontested(graph, hazard, foot);
   const strays = under.map(road => strayM(road, route, foot.alongM));
   const least = Math.min(...strays);

@@ -29,7 +29,7 @@ export const endOf = ({ arc, startM }: Leg): number =>
   startM + arc.line.lengthM;
 
 /** The ways on from a leg, likeliest first. `approach` is the last arc that was not on a roundabout. */
-export type WaysOn = (leg: Leg, approach: Arc | null) => readonly Branch[];
+type WaysOn = (leg: Leg, approach: Arc | null) => readonly Branch[];
 
 /** A path less likely than this is not followed. */
 const LEAST_BELIEF = 0.03;

@@ -26,7 +26,7 @@ export function messageOf(event: AlertEvent, state: DriveState): Message {
   };
 }
 
-export interface Delivery {
+interface Delivery {
   group: SoundGroup;
   priority: Priority;
   tone: Tone;

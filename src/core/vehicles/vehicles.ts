@@ -25,7 +25,7 @@ export type SpeedGroup = 'A' | 'B' | 'C' | 'D' | 'E';
 
 /** The fee groups of Nghị định 130/2024/NĐ-CP. */
 export const TOLL_GROUPS = [1, 2, 3, 4, 5] as const;
-export type TollGroup = (typeof TOLL_GROUPS)[number];
+type TollGroup = (typeof TOLL_GROUPS)[number];
 
 export interface Vehicle {
   category: VehicleCategory;
@@ -42,7 +42,7 @@ export interface Vehicle {
 }
 
 /** What a driver may correct about their own vehicle; null keeps the category's figure. */
-export interface VehicleCorrections {
+interface VehicleCorrections {
   heightM?: number | null;
   widthM?: number | null;
   weightT?: number | null;

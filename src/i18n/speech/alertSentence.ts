@@ -84,8 +84,10 @@ function composeSentence(message: Message, settings: Settings): string {
       return t('speech.slowDown', { kmh });
     case 'limit':
     case 'limit_repeat':
-      return kmh === null || hazards[0]?.subtype === 'end'
-        ? withLimit(t('alerts.subtype.end'))
+      if (hazards[0]?.subtype === 'end')
+        return withLimit(t('alerts.subtype.end'));
+      return kmh === null
+        ? t('speech.limitUnknown')
         : `${t('alerts.limit', { kmh })}.`;
     case 'zone_entry':
     case 'zone_exit':

@@ -43,6 +43,16 @@ describe.each([
     expect(alert.distanceM / (120 / 3.6)).toEqual(between(19.99, 21));
   });
 
+  test('the second tone precedes the camera when fixes are 180 m apart', () => {
+    const fixes = track(north(0, 3000), 129.6).filter(
+      (_fix, index) => index % 5 === 0,
+    );
+    const trip = new Trip({ ...map, hazards: [camera(1965)] }).drive(fixes);
+    expect(trip.of('camera_near')).toMatchObject([
+      { distanceM: between(160, 170) },
+    ]);
+  });
+
   test.each([300, 1500])('the warning distance can be %i m', cameraWarnM => {
     expect(
       passing([camera(2000)], 36, { cameraWarnM }).of('camera'),

@@ -36,6 +36,11 @@ describe('with no road cells', () => {
     ]);
   });
 
+  test('a drive that starts 5 m before a sign gets its limit', () => {
+    const trip = drive({ hazards: [limit(40, 400)] }, north(395, 600), 36);
+    expect(getLimitChanges(trip)).toEqual([40]);
+  });
+
   test.each([
     ['faces the other way', limit(40, 400, { bearingDeg: 180 })],
     ['is 60 m to the side', limit(40, [60, 400])],

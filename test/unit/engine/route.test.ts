@@ -111,3 +111,13 @@ test('leaving a car park is not leaving the route, but driving away is', () => {
   expect(joining.state.route.alongM).toBeCloseTo(298, -1);
   expect(drive({ route }, north(0, -300)).state.route.offRoute).toBe(true);
 });
+
+test('a route drawn 20 m beside its road keeps the road’s cameras', () => {
+  const route = [
+    [-20, 0],
+    [-20, 2000],
+  ];
+  const scene = { ways: [way(north(0, 2000))], hazards: [camera(1000)], route };
+  const trip = new Trip(scene).drive(track(north(0, 1200)));
+  expect(trip.of('camera')).toMatchObject([{ distanceM: between(584, 600) }]);
+});

@@ -84,6 +84,18 @@ test('a refreshed route does not repeat the turn that was just told', () => {
   expect(Object.keys(drive(guide, 0, 380))).toEqual(['280']);
 });
 
+test('a route with an added stop replaces the step and the remaining distance together', () => {
+  const guide = guideOn({ 1000: LEFT }, 2000);
+  drive(guide, 0, 300);
+  guide.follow(routeOf({ 200: RIGHT, 900: ['waypoint'] }, 2600));
+  expect(guide.progress).toMatchObject({
+    step: { maneuver: 'right' },
+    toStepM: 200,
+    remainingM: 2600,
+    waypointsLeft: 1,
+  });
+});
+
 test('progress counts down distance, time, stops and tolls', () => {
   const tolls = [
     { id: 'a', alongM: 500 },
