@@ -190,6 +190,14 @@ describe('who may use a road', () => {
   });
 });
 
+test('a route does not start on a residential way with a misplaced node', async () => {
+  const routes = await open(
+    withBypass().way('5500,0 -9000,100', { highway: 'residential' }),
+  );
+  const [{ steps }] = await routes('car_under9', { from: '-1000,45' });
+  expect(steps[0].street).toBe('Lê Lợi');
+});
+
 describe('tolls', () => {
   let routes;
   beforeAll(async () => {

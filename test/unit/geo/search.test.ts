@@ -34,6 +34,10 @@ beforeAll(async () => {
       junction: 'roundabout',
       name: 'Công trường Dân Chủ',
     })
+    .way('0,15000 0,-200 100,15000', {
+      highway: 'residential',
+      name: 'Ngô Quyền',
+    })
     .way('0,1300 500,1300', { name: 'Đường Vành đai 3' })
     .node('0,1400', { junction: 'yes', name: 'Ngã tư An Sương' })
     .node('0,1500', {
@@ -151,6 +155,10 @@ test('an address that ends in an unmapped area finds its house', () => {
 
 test('an unmapped hospital does not fall back to other hospitals', () => {
   expect(search('benh vien tu du')).toEqual([]);
+});
+
+test('a residential way with a misplaced node is not indexed', () => {
+  expect(search('ngo quyen')).toEqual([]);
 });
 
 test('a town after a name moves the search there', () => {

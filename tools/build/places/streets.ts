@@ -12,6 +12,7 @@ import type { RoadClass } from '../../../src/core/roads/road';
 import { Column } from '../../osm/column';
 import type { Tags } from '../../osm/elements';
 import { ALLEY_NAME, nameOf } from '../../osm/roadTags';
+import { hasMisplacedNode } from '../routing/misplacedNode';
 import { middleOf } from './centre';
 import { namesOf } from './describe';
 import type { Entry } from './entry';
@@ -110,12 +111,15 @@ export class Streets {
     const refs = tags.ref?.split(';').filter(ref => /\D/.test(ref)) ?? [];
     const names = [...namesOf(tags), ...refs, ...getRoundaboutAliases(tags)];
     const structure = tags['bridge:name'] ?? tags['tunnel:name'];
+    if (!names[0] && !structure) return;
+    const points = line();
+    if (hasMisplacedNode(roadClass, points)) return;
     // A ramp is named after the road that it leads to.
     const minor =
       ALLEY_NAME.test(nameOf(tags)) || tags.highway!.endsWith('_link');
     const reachKm = minor ? ALLEY_REACH_KM : REACH_KM[roadClass];
-    if (names[0]) this.addNamed(this.namingOf(names, reachKm, refs[0]), line());
-    if (structure) this.addNamed(this.namingOf([structure], reachKm), line());
+    if (names[0]) this.addNamed(this.namingOf(names, reachKm, refs[0]), points);
+    if (structure) this.addNamed(this.namingOf([structure], reachKm), points);
   }
 
   *entries(): Generator<Entry> {

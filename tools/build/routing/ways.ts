@@ -25,6 +25,7 @@ import {
   sizeClosure,
   type Closures,
 } from './access';
+import { hasMisplacedNode } from './misplacedNode';
 import { usualSpeedKmh } from './speeds';
 
 /** A road or ferry with all its nodes present. */
@@ -115,7 +116,10 @@ export class WayReader {
     if (!rules) return [];
     if (!this.closuresOfRules.has(rules))
       this.closuresOfRules.set(rules, closuresOf(rules));
-    return this.partsOf(way).map(part => {
+    const parts = this.partsOf(way).filter(
+      ({ points }) => !hasMisplacedNode(rules.road.class, points),
+    );
+    return parts.map(part => {
       if (isAtLeast(rules.road.class, 'secondary')) {
         for (const node of part.nodes) this.onMainRoad[node] = 1;
       }
