@@ -21,9 +21,13 @@ const LOCALITY_END =
 const FULL_PREFIX_LENGTH = 8;
 /** Ten digits name a cell of 14 m; eight, one of 275 m. */
 const EXACT_LENGTH = 10;
+/** 15 digits and the plus. The specification ignores further digits, but the library decodes them. */
+const MAX_SIGNIFICANT_LENGTH = 16;
 
 function decode(code: string) {
-  const { latitudeCenter, longitudeCenter, codeLength } = codec.decode(code);
+  const { latitudeCenter, longitudeCenter, codeLength } = codec.decode(
+    code.slice(0, MAX_SIGNIFICANT_LENGTH),
+  );
   return {
     type: codeLength >= EXACT_LENGTH ? 'pin' : 'approximate',
     point: { lat: latitudeCenter, lon: longitudeCenter },

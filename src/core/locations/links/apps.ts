@@ -83,8 +83,9 @@ export const readGoogleNavigation: LinkReader = ({ url }) =>
     parseLink(`geo:?${url.pathname}${url.search.slice(1)}`)?.param('q'),
   );
 
-export const readPlusCodes: LinkReader = ({ segments }) =>
-  findPlusCode(segments[0] ?? '');
+/** `parseLink` decodes the plus of an all-digit code as a space, so it is restored here. */
+export const readPlusCodes: LinkReader = ({ segments: [code = ''] }) =>
+  findPlusCode(code.replace(/^(\d+) /, '$1+'));
 
 export const readAppleMaps: LinkReader = ({ param }) => {
   const destination = readTarget(param('daddr', 'destination'));
