@@ -23,6 +23,12 @@ function parseTime(text: string): number {
   throw new InvalidArgumentError('Expected a time such as 2027-01-31T17:30.');
 }
 
+function collectText(text: string, texts: string[] = []): string[] {
+  if (/^--[a-z]+$/.test(text))
+    throw new InvalidArgumentError('Unknown option.');
+  return [...texts, text];
+}
+
 const query = new Command('query')
   .description(
     'Asks a data folder what the search box and the routes callable would answer.',
@@ -36,7 +42,9 @@ query
   .description(
     'finds each text: a name, an address, coordinates, a plus code or a link',
   )
-  .argument('<text...>')
+  .argument('<text...>', 'what a driver types or shares', collectText)
+  // A negative latitude, or any text with a leading hyphen, is an argument.
+  .allowUnknownOption()
   .option('--near <lat,lon>', 'where the driver is', parsePoint)
   .action((texts: string[], _, command: Command) =>
     queryPlaces(texts, command.optsWithGlobals()),
@@ -47,6 +55,7 @@ query
   .description('finds up to three routes')
   .argument('<from>', 'LAT,LON', parsePoint)
   .argument('<to>', 'LAT,LON', parsePoint)
+  .allowUnknownOption()
   .addOption(
     new Option('--vehicle <category>')
       .choices(VEHICLE_CATEGORIES)
