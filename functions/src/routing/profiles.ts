@@ -17,7 +17,7 @@ export const PROFILES = {
   taxi: { key: 'taxi', category: 'truck_light' },
 } as const satisfies Record<string, { key: string; category: VehicleCategory }>;
 
-export type Costing = keyof typeof PROFILES;
+type Costing = keyof typeof PROFILES;
 
 const COSTING_OF_CLASS: Record<VehicleClass, Costing> = {
   motorcycle: 'motorcycle',

@@ -10,7 +10,7 @@ import { latLonSchema, type Place } from './common';
 export const MAX_WAYPOINTS = 10;
 export const MAX_QUERY_LENGTH = 200;
 /** Móng Cái to Cà Mau, the longest trip in the country, encodes to under half of this. */
-export const MAX_LINE_LENGTH = 400_000;
+const MAX_LINE_LENGTH = 400_000;
 
 export const STOP_KINDS = ['fuel', 'rest', 'charging'] as const;
 export type StopKind = (typeof STOP_KINDS)[number];
