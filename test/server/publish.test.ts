@@ -168,15 +168,20 @@ test('a reader still gets its pages when a publish replaces them under it', asyn
   expect(hazards).toHaveLength(50);
 });
 
-test('a build that would remove most of the country needs to be confirmed', async () => {
-  const country = countryHazards(1500);
-  await publishHazards(country);
-  await expect(publishHazards(built)).rejects.toThrow(
-    'would remove 1450 of the 1500',
-  );
-  expect(await publishHazards(built, { allowMassRemoval: true })).toMatchObject(
-    { version: 2 },
-  );
+describe('a build that lacks a fifth of the published hazards', () => {
+  const country = countryHazards(5000);
+  const incomplete = country.slice(1000);
+  beforeEach(() => publishHazards(country));
+
+  test('is refused', () =>
+    expect(publishHazards(incomplete)).rejects.toThrow(
+      'would remove 1000 of the 5000',
+    ));
+
+  test('is published with allowMassRemoval', async () => {
+    const result = await publishHazards(incomplete, { allowMassRemoval: true });
+    expect(result).toMatchObject({ removed: 1000, version: 2 });
+  });
 });
 
 test('a build with one id twice is refused', async () => {

@@ -17,7 +17,10 @@ run(
     .requiredOption('--data <dir>', 'the output of data:build')
     .requiredOption('--project <id>', 'the Firebase project')
     .option('--dry-run', 'print the counts and change nothing')
-    .option('--allow-mass-removal', 'go on even if most hazards would go')
+    .option(
+      '--allow-mass-removal',
+      'publish even if that removes 1,000 hazards or more, and a tenth of all',
+    )
     .action(async ({ data, project, ...options }: Options) => {
       const built = readHazards(data);
       await connectToProject(project, 'FIRESTORE_EMULATOR_HOST');

@@ -19,8 +19,9 @@ import { startProgress } from '../cli/progress';
 import { planPublish, type Counts } from './plan';
 
 const MAX_ATTEMPTS = 10;
-/** Losing this many hazards, and most of them, looks like a city's build sent over the country's. */
-const MASS_REMOVAL = 1000;
+/** A removal that reaches both thresholds suggests a missing survey sheet or a partial extract. */
+const MASS_REMOVAL_COUNT = 1000;
+const MASS_REMOVAL_FRACTION = 0.1;
 
 export interface PublishOptions {
   dryRun?: boolean;
@@ -48,9 +49,12 @@ const readCurrent = () =>
   });
 
 function refuseMassRemoval({ removed, changed, unchanged }: Counts): void {
-  if (removed < MASS_REMOVAL || removed < changed + unchanged) return;
+  const total = removed + changed + unchanged;
+  if (removed < Math.max(MASS_REMOVAL_COUNT, MASS_REMOVAL_FRACTION * total)) {
+    return;
+  }
   throw new Error(
-    `This build would remove ${removed} of the ${removed + changed + unchanged} surveyed hazards, so nothing was published. If that is right, add --allow-mass-removal.`,
+    `This build would remove ${removed} of the ${total} surveyed hazards, so nothing was published. Check that it has every survey sheet, or add --allow-mass-removal.`,
   );
 }
 
