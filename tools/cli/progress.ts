@@ -1,3 +1,4 @@
+import { clearTimeout, setTimeout } from 'node:timers';
 import { SingleBar } from 'cli-progress';
 
 /** Work that ends sooner than this shows nothing. */
