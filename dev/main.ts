@@ -4,8 +4,8 @@ import { startPreview, type PreviewOptions } from './server/start';
 
 function parsePort(text: string): number {
   const port = Number(text);
-  if (Number.isInteger(port) && port > 0 && port < 65_536) return port;
-  throw new InvalidArgumentError('Give a number from 1 to 65535.');
+  if (Number.isInteger(port) && port >= 0 && port < 65_536) return port;
+  throw new InvalidArgumentError('Expected an integer from 0 to 65535.');
 }
 
 run(
@@ -18,7 +18,13 @@ run(
       'an .osm.pbf or OSM XML file, in place of the sample region',
     )
     .option('--survey <csv...>', 'survey sheets to publish with it')
-    .option('--port <number>', 'the port to serve on', parsePort, 5173)
+    .option(
+      '--port <number>',
+      'the port to serve on; 0 selects a free one',
+      parsePort,
+      5173,
+    )
+    .option('--bundled', 'serve a production bundle, with no hot reload')
     .action(async (options: PreviewOptions) => {
       let stop = async () => {};
       for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {

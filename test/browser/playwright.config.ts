@@ -1,8 +1,17 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './support/chromium';
 
+const previewServer = {
+  command: 'node --import tsx dev/main.ts --bundled --port 0',
+  cwd: '../..',
+  // Playwright exports the named group to the tests as PREVIEW_URL.
+  wait: { stdout: /is at (?<preview_url>\S+)/ },
+  timeout: 300_000,
+  gracefulShutdown: { signal: 'SIGTERM', timeout: 60_000 },
+} as const;
+
 export default defineConfig({
-  globalSetup: './support/setup.ts',
+  webServer: process.env.PREVIEW_URL ? undefined : previewServer,
   outputDir: '../../.cache/playwright',
   fullyParallel: true,
   workers: 2,

@@ -23,6 +23,16 @@ test('one click after onboarding, a camera alert sounds', async ({ page }) => {
   );
 });
 
+test('the preview serves the road tiles that the map requests', async ({
+  page,
+}) => {
+  await page.goto(process.env.PREVIEW_URL);
+  const tileResponse = page.waitForResponse(/\/tiles\//, { timeout: 90_000 });
+  await onboard(page.frameLocator('iframe'), 'Ô tô con');
+
+  expect((await tileResponse).status()).toBe(200);
+});
+
 test('on a phone the simulator is a drawer, which plays a track or names its fault', async ({
   page,
 }) => {

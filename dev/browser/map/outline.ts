@@ -71,7 +71,6 @@ export const OUTLINE: FeatureCollection = {
     land('neighbours', NEIGHBOURS),
     land('vietnam', [[...COAST, ...INLAND], ...ISLANDS]),
     city('Hà Nội', 105.85, 21.03),
-    city('Đà Nẵng', 108.21, 16.06),
     city('TP. Hồ Chí Minh', 106.7, 10.78),
   ],
 };

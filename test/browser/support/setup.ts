@@ -1,7 +1,0 @@
-import { previewForTests } from './preview';
-
-export default async function setUp() {
-  const { url, stop } = await previewForTests();
-  process.env.PREVIEW_URL = url;
-  return stop;
-}
