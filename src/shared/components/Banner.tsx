@@ -85,6 +85,6 @@ const styles = StyleSheet.create({
     columnGap: space.md,
   },
   text: { flexShrink: 1 },
-  action: { justifyContent: 'center', marginTop: -space.sm },
+  action: { flexShrink: 1, justifyContent: 'center', marginTop: -space.sm },
   dismiss: { marginVertical: -5, marginRight: -space.gutter },
 });

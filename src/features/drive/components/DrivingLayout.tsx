@@ -11,8 +11,8 @@ import { CurrentAlert, ThingsAhead } from './Ahead';
 import { Gauge, GAUGE_HEIGHTS } from './Gauge';
 import { Notices } from './Notices';
 
-/** The text here is large already, and nothing can scroll. */
-const MAX_TEXT_SCALE = 1.2;
+/** Caps the system font scale: these panels cannot scroll, and overlap above these values. */
+const MAX_TEXT_SCALE = { compact: 1, regular: 1.2 };
 /** How far above the lower panels the vehicle rides, as a share of the height. */
 const PUCK_LIFT = { portrait: 0.07, landscape: 0.2 };
 const SIDE_COLUMN = { share: 0.46, maxWidth: 360 };
@@ -70,7 +70,7 @@ export function DrivingLayout({
   return (
     <View style={styles.screen}>
       {renderMap(padding)}
-      <MaxTextScale value={MAX_TEXT_SCALE}>
+      <MaxTextScale value={MAX_TEXT_SCALE[compact ? 'compact' : 'regular']}>
         <View
           style={[
             styles.overlay,
@@ -151,7 +151,6 @@ const styles = StyleSheet.create({
   main: { pointerEvents: 'box-none', flex: 1 },
   top: {
     pointerEvents: 'box-none',
-
     gap: 6,
     paddingTop: GAP,
     paddingHorizontal: GAP,

@@ -6,6 +6,9 @@ import { colors, radius, space } from '../../../shared/constants/theme';
 import { subjectTitle } from '../wording';
 import { SubjectSign } from './SubjectSign';
 
+/** The largest font scale at which "Camera" fits a tile on a 320-point screen. */
+const MAX_LABEL_SCALE = 1.4;
+
 interface Props<Choice> {
   subjects: readonly Choice[];
   /** Grows the tiles to fill the screen, for a driver who cannot aim. */
@@ -32,7 +35,11 @@ export function SubjectTiles<Choice extends ReportType>({
               style={[styles.tile, fill && styles.centred]}
             >
               <SubjectSign subject={subject} size={signSize} />
-              <Text variant="label" centered>
+              <Text
+                variant="label"
+                centered
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              >
                 {title}
               </Text>
             </Tappable>

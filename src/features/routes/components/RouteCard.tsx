@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Route } from '../../../core/api/geo';
 import {
   formatClock,
@@ -15,14 +15,26 @@ import { services } from '../../../shared/services';
 interface Props {
   route: Route;
   fastestS: number;
+  /** The router's first choice, which weighs road class and turns as well as time. */
+  recommended: boolean;
   selected: boolean;
   onPress(): void;
 }
 
-export function RouteCard({ route, fastestS, selected, onPress }: Props) {
+export function RouteCard({
+  route,
+  fastestS,
+  recommended,
+  selected,
+  onPress,
+}: Props) {
   const { t } = useTranslation();
   const { timeS, tollIds, tollTotalVnd, tollKnownVnd } = route;
+  const maxWidth = useWindowDimensions().width - 2 * space.md;
   const fastest = timeS === fastestS;
+  const slowerLabel = recommended
+    ? t('trip.compare.recommended')
+    : t('trip.compare.slower', { duration: formatDuration(timeS - fastestS) });
   const unknownFee =
     tollKnownVnd > 0
       ? t('trip.compare.atLeast', { known: formatMoney(tollKnownVnd) })
@@ -32,14 +44,10 @@ export function RouteCard({ route, fastestS, selected, onPress }: Props) {
       role="radio"
       aria-checked={selected}
       onPress={onPress}
-      style={[styles.card, selected && styles.selected]}
+      style={[styles.card, { maxWidth }, selected && styles.selected]}
     >
       <Text variant="label" color={fastest ? 'good' : 'secondary'}>
-        {fastest
-          ? t('trip.compare.fastest')
-          : t('trip.compare.slower', {
-              duration: formatDuration(timeS - fastestS),
-            })}
+        {fastest ? t('trip.compare.fastest') : slowerLabel}
       </Text>
       <Text variant="heading">{formatDuration(timeS)}</Text>
       <Text variant="caption">

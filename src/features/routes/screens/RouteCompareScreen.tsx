@@ -90,6 +90,7 @@ export function RouteCompareScreen({
               key={one.id}
               route={one}
               fastestS={Math.min(...routes.map(({ timeS }) => timeS))}
+              recommended={one === routes[0]}
               selected={one === route}
               onPress={() => choose(one.id)}
             />
