@@ -1,4 +1,3 @@
-import { clearTimeout, setTimeout } from 'node:timers';
 import { SingleBar } from 'cli-progress';
 
 /** Work that ends sooner than this shows nothing. */
@@ -35,7 +34,7 @@ export function startProgress(label: string, total: number): Progress {
   }
 
   // A child process can run for minutes before its first update.
-  const timer = setTimeout(showBar, QUIET_MS).unref();
+  const timer = setTimeout(showBar, QUIET_MS);
   return {
     update(done) {
       latest = done;
