@@ -1,6 +1,6 @@
 import { Grid } from '../../core/geo/grid';
 import { distanceM, turnDeg, type LatLon } from '../../core/geo/point';
-import { binds, setsLimit } from '../../core/hazards/binds';
+import { binds, isSizeLimit, setsLimit } from '../../core/hazards/binds';
 import type { Hazard } from '../../core/hazards/hazard';
 import type { Vehicle } from '../../core/vehicles/vehicles';
 import type { MapCamera } from '../../shared/services/mapView';
@@ -8,7 +8,9 @@ import type { MapCamera } from '../../shared/services/mapView';
 /** Each marker is a native view on the phone. */
 const MAX_MARKERS = 150;
 
-/** From here in, every hazard has room for its marker. The driving view never goes further out. */
+/** At this zoom and above, the flat map shows every hazard. */
+const DETAIL_ZOOM = 18;
+/** At this zoom and above, only minor signs are decluttered. It is the driving view's minimum zoom. */
 export const STREET_ZOOM = 15;
 /** Further out than this, markers would only bury the map. */
 const REGION_ZOOM = 11;
@@ -40,7 +42,7 @@ export const viewOf = ({
   headingDeg,
 }: MapCamera): View => ({
   centre,
-  level: Math.min(STREET_ZOOM, Math.round(zoom)),
+  level: Math.min(pitchDeg > 0 ? STREET_ZOOM : DETAIL_ZOOM, Math.round(zoom)),
   facingDeg: pitchDeg > 0 ? headingDeg : null,
 });
 
@@ -75,25 +77,38 @@ const misleads = (hazard: Hazard, facingDeg: number | null): boolean =>
   hazard.bearingDeg !== null &&
   Math.abs(turnDeg(facingDeg, hazard.bearingDeg)) > 180 - FACING_SLACK_DEG;
 
-/** Of hazards that would overlap, keeps the one that matters most. */
-function thinned(hazards: Hazard[], level: number): Hazard[] {
-  if (level >= STREET_ZOOM) return hazards;
+/** Keeps the highest-weight hazard in each marker-sized grid cell at zoom `level`. */
+function removeOverlapping(hazards: Hazard[], level: number): Hazard[] {
   const grid = new Grid(
     Math.round((WORLD_PT * 2 ** level) / 360 / MARKER_SPACING_PT),
   );
-  return [...grid.group(hazards).values()].map(rivals =>
-    rivals.reduce((best, next) =>
+  return [...grid.group(hazards).values()].map(cellHazards =>
+    cellHazards.reduce((best, next) =>
       weightOf(next) > weightOf(best) ? next : best,
     ),
   );
 }
 
+const isMinorSign = (hazard: Hazard): boolean =>
+  hazard.kind === 'sign' && !isSizeLimit(hazard);
+
+function declutterHazards(hazards: Hazard[], view: View): Hazard[] {
+  const isDrivingView = view.facingDeg !== null;
+  if (view.level < STREET_ZOOM) return removeOverlapping(hazards, view.level);
+  if (isDrivingView || view.level >= DETAIL_ZOOM) return hazards;
+  return [
+    ...hazards.filter(hazard => !isMinorSign(hazard)),
+    ...removeOverlapping(hazards.filter(isMinorSign), view.level),
+  ];
+}
+
 /** The hazards to mark for this vehicle, and how far from the centre they are complete. */
 export function hazardsInView(
   candidates: readonly Hazard[],
-  { centre, level, facingDeg }: View,
+  view: View,
   vehicle: Vehicle,
 ): { hazards: Hazard[]; reachM: number } {
+  const { centre, level, facingDeg } = view;
   // A sign with hours stands there all day, so the map always shows it.
   const binding = candidates.filter(
     hazard =>
@@ -101,7 +116,7 @@ export function hazardsInView(
       !misleads(hazard, facingDeg),
   );
   const radiusM = radiusAt(level);
-  const nearestFirst = thinned(binding, level)
+  const nearestFirst = declutterHazards(binding, view)
     .map(hazard => ({ hazard, awayM: distanceM(centre, hazard) }))
     .filter(({ awayM }) => awayM < radiusM)
     .sort((a, b) => a.awayM - b.awayM);

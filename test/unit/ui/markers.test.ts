@@ -135,6 +135,27 @@ describe('the hazards in view', () => {
     expect(idsAt(6, hazards)).toEqual([]);
   });
 
+  describe('with two turn bans at one junction', () => {
+    const turnBans = ['no_left_turn', 'no_u_turn'].map(subtype =>
+      hazard({ id: subtype, subtype }),
+    );
+
+    test('include one of them on the flat map at zoom 16', () => {
+      expect(idsAt(16, turnBans)).toEqual(['no_left_turn']);
+    });
+
+    test('include both on the flat map at zoom 18', () => {
+      expect(idsAt(18, turnBans)).toEqual(['no_left_turn', 'no_u_turn']);
+    });
+
+    test('include both in the driving view', () => {
+      expect(idsAt(15, turnBans, car, 90)).toEqual([
+        'no_left_turn',
+        'no_u_turn',
+      ]);
+    });
+  });
+
   test('are bounded in a dense city, and complete out to their reach', () => {
     const city = Array.from({ length: 5000 }, (_, i) =>
       hazard({

@@ -11,30 +11,21 @@ import { Tappable } from '../../../shared/components/Tappable';
 import { Text } from '../../../shared/components/Text';
 import { colors, radius, sizes, space } from '../../../shared/constants/theme';
 import { services } from '../../../shared/services';
+import { getRouteLabel } from '../routeLabel';
 
 interface Props {
   route: Route;
-  fastestS: number;
-  /** The router's first choice, which weighs road class and turns as well as time. */
-  recommended: boolean;
+  /** All the routes being compared, `route` included. */
+  routes: readonly Route[];
   selected: boolean;
   onPress(): void;
 }
 
-export function RouteCard({
-  route,
-  fastestS,
-  recommended,
-  selected,
-  onPress,
-}: Props) {
+export function RouteCard({ route, routes, selected, onPress }: Props) {
   const { t } = useTranslation();
   const { timeS, tollIds, tollTotalVnd, tollKnownVnd } = route;
   const maxWidth = useWindowDimensions().width - 2 * space.md;
-  const fastest = timeS === fastestS;
-  const slowerLabel = recommended
-    ? t('trip.compare.recommended')
-    : t('trip.compare.slower', { duration: formatDuration(timeS - fastestS) });
+  const label = getRouteLabel(route, routes);
   const unknownFee =
     tollKnownVnd > 0
       ? t('trip.compare.atLeast', { known: formatMoney(tollKnownVnd) })
@@ -46,8 +37,8 @@ export function RouteCard({
       onPress={onPress}
       style={[styles.card, { maxWidth }, selected && styles.selected]}
     >
-      <Text variant="label" color={fastest ? 'good' : 'secondary'}>
-        {fastest ? t('trip.compare.fastest') : slowerLabel}
+      <Text variant="label" color={label.highlighted ? 'good' : 'secondary'}>
+        {label.text}
       </Text>
       <Text variant="heading">{formatDuration(timeS)}</Text>
       <Text variant="caption">

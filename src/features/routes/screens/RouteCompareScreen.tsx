@@ -89,8 +89,7 @@ export function RouteCompareScreen({
             <RouteCard
               key={one.id}
               route={one}
-              fastestS={Math.min(...routes.map(({ timeS }) => timeS))}
-              recommended={one === routes[0]}
+              routes={routes}
               selected={one === route}
               onPress={() => choose(one.id)}
             />
