@@ -1,22 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import {
   formatClock,
   formatDistance,
   formatDuration,
 } from '../../../i18n/format';
-import { RoundButton } from '../../../shared/components/RoundButton';
 import { Text } from '../../../shared/components/Text';
 import { services } from '../../../shared/services';
 import { useTrip } from '../../../store/trip';
-import { BottomBar } from '../../drive/components/BottomBar';
+import { DriveControlBar } from '../../drive/components/DriveControlBar';
 
 /** The arrival time and what is left, between Settings and the end of the trip. */
 export function TripBar({ onEnd }: { onEnd(): void }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [headline, detail] = useTrip(
     useShallow(({ progress, journey }) =>
       progress
@@ -35,33 +31,15 @@ export function TripBar({ onEnd }: { onEnd(): void }) {
     ),
   );
   return (
-    <BottomBar>
-      <RoundButton
-        kind="plain"
-        icon="cog-outline"
-        label={t('settings.title')}
-        onPress={() => navigation.navigate('Settings')}
-      />
-      <View accessible style={styles.texts}>
-        <Text variant="heading" centered numberOfLines={1}>
-          {headline}
+    <DriveControlBar endLabel={t('trip.navigation.end')} onEnd={onEnd}>
+      <Text variant="heading" centered numberOfLines={1}>
+        {headline}
+      </Text>
+      {detail && (
+        <Text color="secondary" centered>
+          {detail}
         </Text>
-        {detail && (
-          <Text color="secondary" centered>
-            {detail}
-          </Text>
-        )}
-      </View>
-      <RoundButton
-        kind="danger"
-        icon="close"
-        label={t('trip.navigation.end')}
-        onPress={onEnd}
-      />
-    </BottomBar>
+      )}
+    </DriveControlBar>
   );
 }
-
-const styles = StyleSheet.create({
-  texts: { flex: 1, minHeight: 50, justifyContent: 'center' },
-});
