@@ -5,3 +5,9 @@ import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 export const adminApp = (): App => getApps()[0] ?? initializeApp();
 
 export const db = (): Firestore => getFirestore(adminApp());
+
+/**
+ * The `format` field of user, report, case and photo documents. A user's value
+ * also covers that user's `synced` subcollection.
+ */
+export const DOCUMENT_FORMAT = 1;

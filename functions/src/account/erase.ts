@@ -1,6 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { DAY_MS } from '../../../src/core/time';
-import { db } from '../firestore';
+import { db, DOCUMENT_FORMAT } from '../firestore';
 import { removeReportsOf } from '../reports/remove';
 import { auth, nullIfNoUser } from './caller';
 import { PROFILE_PARTS, syncedRef, userRef } from './userDoc';
@@ -15,6 +15,7 @@ const LOCK_MS = 7 * DAY_MS;
 export async function eraseAccount(userId: string): Promise<void> {
   const lock = db().batch();
   lock.set(userRef(userId), {
+    format: DOCUMENT_FORMAT,
     lockedUntil: Timestamp.fromMillis(Date.now() + LOCK_MS),
   });
   PROFILE_PARTS.forEach(part => lock.delete(syncedRef(userId, part)));

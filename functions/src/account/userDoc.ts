@@ -7,11 +7,12 @@ import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import { ApiError } from '../../../src/core/api/errors';
 import { profileSchema, type Profile } from '../../../src/core/sync/profile';
-import { db } from '../firestore';
+import { db, DOCUMENT_FORMAT } from '../firestore';
 import { signInRecord } from './caller';
 
 /** Made by the first report or consent. Provider, role and creation time are in the sign-in record. */
 interface UserDoc {
+  format: number;
   consent?: { at: number; textVersion: number } | null;
   consentWithdrawnAt?: number;
   /** The reports sent on one Vietnamese date, deleted ones included. */
@@ -34,7 +35,7 @@ async function readLiveUser(tx: Transaction, userId: string): Promise<UserDoc> {
   if (user?.lockedUntil) throw new ApiError('deletion_unfinished');
   // No document: either a new user, or a deletion that ended during this call.
   if (!user) await signInRecord(userId);
-  return user ?? {};
+  return user ?? { format: DOCUMENT_FORMAT };
 }
 
 /** Dozens of transactions on one document abort each other until all give up, so they queue. */

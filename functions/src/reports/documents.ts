@@ -11,6 +11,7 @@ import { db } from '../firestore';
 const PAGE_SIZE = 30;
 
 export interface ReportDoc extends Report {
+  format: number;
   userId: string;
   /** Null once decided, so that nothing leads from a hazard back to a driver. */
   caseId: string | null;
@@ -18,6 +19,7 @@ export interface ReportDoc extends Report {
 
 /** It exists only while its reports are pending, and holds no user id. */
 interface CaseDoc extends Omit<Case, 'reportCount'> {
+  format: number;
   /** Oldest first. */
   reportIds: string[];
   mergeKey: string;
@@ -31,7 +33,10 @@ export const cases = () =>
 
 /** A photo has its report's id. */
 export const photos = () =>
-  db().collection('photos') as CollectionReference<{ jpeg: Buffer }>;
+  db().collection('photos') as CollectionReference<{
+    format: number;
+    jpeg: Buffer;
+  }>;
 
 /** Fields are named one by one, so that a new stored field is private until added here. */
 export const reportOf = (doc: ReportDoc): Report => ({

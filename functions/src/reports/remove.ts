@@ -20,7 +20,14 @@ async function leaveCase(tx: Transaction, reportId: string) {
   if (!oldest) return;
   const { id, sighting, createdAt } = oldest;
   const mergeKey = mergeKeyOf(sighting);
-  tx.set(cases().doc(id), { id, sighting, createdAt, mergeKey, reportIds });
+  tx.set(cases().doc(id), {
+    ...open,
+    id,
+    sighting,
+    createdAt,
+    mergeKey,
+    reportIds,
+  });
   reportIds.forEach(each => tx.update(reports().doc(each), { caseId: id }));
 }
 

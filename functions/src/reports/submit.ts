@@ -14,6 +14,7 @@ import {
 } from '../../../src/core/reports/duplicates';
 import { DAY_MS, vietnamTime } from '../../../src/core/time';
 import { userRef, userTransaction } from '../account/userDoc';
+import { DOCUMENT_FORMAT } from '../firestore';
 import { cases, photos, reportOf, reports, type ReportDoc } from './documents';
 
 const REPORT_NAMESPACE = '0b6f1c52-7d0e-4a39-9c41-52f0e3a8d7b6';
@@ -60,6 +61,7 @@ export function submit(
     if (day.ids.length >= REPORTS_PER_DAY) throw new ApiError('daily_limit');
 
     const open = (await findCase(tx, sighting, nowMs)) ?? {
+      format: DOCUMENT_FORMAT,
       id,
       sighting,
       mergeKey: mergeKeyOf(sighting),
@@ -67,6 +69,7 @@ export function submit(
       reportIds: [],
     };
     const report: ReportDoc = {
+      format: DOCUMENT_FORMAT,
       id,
       clientId,
       userId,
@@ -79,7 +82,10 @@ export function submit(
       createdAt: nowMs,
     };
     tx.create(reports().doc(id), report);
-    if (photo) tx.set(photos().doc(id), { jpeg: Buffer.from(photo, 'base64') });
+    if (photo) {
+      const jpeg = Buffer.from(photo, 'base64');
+      tx.set(photos().doc(id), { format: DOCUMENT_FORMAT, jpeg });
+    }
     tx.set(cases().doc(open.id), {
       ...open,
       reportIds: [...open.reportIds, id],
