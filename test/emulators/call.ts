@@ -28,6 +28,10 @@ export const callsTo =
       result: ResponseOf<N>;
       error?: { message: string; details?: { code: ErrorCode } };
     };
-    if (!error) return result;
-    throw new ApiError(error.details?.code ?? 'internal', error.message);
+    if (response.ok) return result;
+    // The emulator reports a function timeout as HTTP 500 with no `error` field.
+    throw new ApiError(
+      error?.details?.code ?? 'internal',
+      error?.message ?? `${name} returned HTTP ${response.status}.`,
+    );
   };

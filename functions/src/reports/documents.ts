@@ -18,7 +18,7 @@ export interface ReportDoc extends Report {
 }
 
 /** It exists only while its reports are pending, and holds no user id. */
-interface CaseDoc extends Omit<Case, 'reportCount'> {
+export interface CaseDoc extends Omit<Case, 'reportCount'> {
   format: number;
   /** Oldest first. */
   reportIds: string[];

@@ -15,7 +15,8 @@ import { db } from '../firestore';
 import { changeCommunityHazard, hazardsNear } from '../hazards/community';
 import type { HazardChange } from '../hazards/revise';
 import { openPublished } from '../hazards/store';
-import { caseOf, cases, readCase, reportOf, reports } from './documents';
+import { deleteCase, readCaseIds } from './caseIndex';
+import { caseOf, readCase, reportOf, reports } from './documents';
 
 /** A driver at 100 km/h who taps Report ten seconds late is this far on. */
 const NEARBY_M = 300;
@@ -90,6 +91,7 @@ async function publish(
 export const decide = (request: ValidRequest<'decideReport'>) =>
   db().runTransaction(async tx => {
     const open = await readCase(tx, request.id);
+    const indexedIds = await readCaseIds(tx, open.mergeKey);
     const accepted = request.decision === 'publish';
     const hazardId = accepted
       ? await publish(tx, open.sighting, request.edit)
@@ -101,6 +103,6 @@ export const decide = (request: ValidRequest<'decideReport'>) =>
         rejectReason: accepted ? null : request.reason,
       });
     }
-    tx.delete(cases().doc(open.id));
+    deleteCase(tx, open, indexedIds);
     return { hazardId };
   });

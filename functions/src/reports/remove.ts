@@ -2,6 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { ApiError } from '../../../src/core/api/errors';
 import { mergeKeyOf } from '../../../src/core/reports/duplicates';
 import { db } from '../firestore';
+import { deleteCase, readCaseIds, saveCase } from './caseIndex';
 import { cases, photos, readCase, reports, type ReportDoc } from './documents';
 
 const REPORTS_PER_SWEEP = 200;
@@ -16,18 +17,12 @@ async function leaveCase(tx: Transaction, reportId: string) {
     return;
   }
   const oldest = oldestId && (await tx.get(reports().doc(oldestId))).data();
-  tx.delete(cases().doc(open.id));
+  const indexedIds = await readCaseIds(tx, open.mergeKey);
+  deleteCase(tx, open, indexedIds);
   if (!oldest) return;
   const { id, sighting, createdAt } = oldest;
   const mergeKey = mergeKeyOf(sighting);
-  tx.set(cases().doc(id), {
-    ...open,
-    id,
-    sighting,
-    createdAt,
-    mergeKey,
-    reportIds,
-  });
+  saveCase(tx, { ...open, id, sighting, createdAt, mergeKey, reportIds });
   reportIds.forEach(each => tx.update(reports().doc(each), { caseId: id }));
 }
 

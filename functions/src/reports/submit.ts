@@ -15,28 +15,32 @@ import {
 import { DAY_MS, vietnamTime } from '../../../src/core/time';
 import { userRef, userTransaction } from '../account/userDoc';
 import { DOCUMENT_FORMAT } from '../firestore';
+import { readCaseIds, saveCase } from './caseIndex';
 import { cases, photos, reportOf, reports, type ReportDoc } from './documents';
 
 const REPORT_NAMESPACE = '0b6f1c52-7d0e-4a39-9c41-52f0e3a8d7b6';
 /** Bounds the writes of one decision. Further reports open a second case. */
 const MAX_REPORTS_PER_CASE = 100;
-/** Four cells hold far fewer distinct things of one type. */
-const MAX_CASES_COMPARED = 50;
+/** Bounds the reads of one submission. A cell gets far fewer distinct cases of one type in a day. */
+const MAX_CASES_PER_KEY = 50;
 
+/** Returns the newest case that `sighting` duplicates, if there is one. */
 async function findCase(tx: Transaction, sighting: Sighting, nowMs: number) {
-  const { docs } = await tx.get(
-    cases()
-      .where('mergeKey', 'in', mergeKeysAround(sighting))
-      .where('createdAt', '>=', nowMs - DAY_MS)
-      .orderBy('createdAt', 'desc')
-      .limit(MAX_CASES_COMPARED),
+  const caseIdsByKey = await Promise.all(
+    mergeKeysAround(sighting).map(mergeKey => readCaseIds(tx, mergeKey)),
   );
-  return docs
-    .map(doc => doc.data())
+  const caseIds = caseIdsByKey.flatMap(ids => ids.slice(-MAX_CASES_PER_KEY));
+  if (caseIds.length === 0) return undefined;
+
+  const snapshots = await tx.getAll(...caseIds.map(id => cases().doc(id)));
+  return snapshots
+    .flatMap(snapshot => snapshot.data() ?? [])
+    .sort((a, b) => b.createdAt - a.createdAt)
     .find(
-      open =>
-        open.reportIds.length < MAX_REPORTS_PER_CASE &&
-        isSameThing(open.sighting, sighting),
+      candidate =>
+        candidate.createdAt >= nowMs - DAY_MS &&
+        candidate.reportIds.length < MAX_REPORTS_PER_CASE &&
+        isSameThing(candidate.sighting, sighting),
     );
 }
 
@@ -86,10 +90,7 @@ export function submit(
       const jpeg = Buffer.from(photo, 'base64');
       tx.set(photos().doc(id), { format: DOCUMENT_FORMAT, jpeg });
     }
-    tx.set(cases().doc(open.id), {
-      ...open,
-      reportIds: [...open.reportIds, id],
-    });
+    saveCase(tx, { ...open, reportIds: [...open.reportIds, id] });
     tx.set(userRef(userId), {
       ...user,
       reportDay: { ...day, ids: [...day.ids, id] },

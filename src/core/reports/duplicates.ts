@@ -22,7 +22,7 @@ export const isSameThing = (a: Thing, b: Thing): boolean =>
   distanceM(a, b) <= MERGE_RADIUS_M;
 
 const keyOf = ({ kind, subtype }: ReportType, cell: number) =>
-  `${kind}/${subtype}/${cell}`;
+  `${kind}:${subtype}:${cell}`;
 
 export const mergeKeyOf = (thing: Thing): string =>
   keyOf(thing, MERGE_GRID.cellAt(thing));

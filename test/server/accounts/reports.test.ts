@@ -201,6 +201,34 @@ describe('duplicates', () => {
     expect(await outcome(other.call('reportPhoto', first))).toBe('forbidden');
   });
 
+  test('still merge after the first report of a case is deleted', async () => {
+    const sighting = newSighting();
+    const first = await driver.report(sighting);
+    const second = await other.report(sighting);
+    await driver.call('deleteReport', { id: first.id });
+
+    await moderator.report(sighting);
+
+    const { reportCount } = await moderator.call('moderationCase', {
+      id: second.id,
+    });
+    expect(reportCount).toBe(2);
+  });
+
+  test('still merge after another case with the same merge key is decided', async () => {
+    const eastbound = newSighting({ bearingDeg: 90 });
+    const first = await driver.report(eastbound);
+    const westbound = await driver.report({ ...eastbound, bearingDeg: 270 });
+    await moderator.reject(westbound, 'Sai vị trí');
+
+    await other.report(eastbound);
+
+    const { reportCount } = await moderator.call('moderationCase', {
+      id: first.id,
+    });
+    expect(reportCount).toBe(2);
+  });
+
   test('stay in the queue when the first is deleted, with nothing of it', async () => {
     const sighting = newSighting();
     const first = await driver.report(sighting, { photo: PHOTO });

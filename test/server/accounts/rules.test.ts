@@ -19,6 +19,7 @@ const SERVER_ONLY = [
   'reports',
   'photos',
   'cases',
+  'caseIndex',
   'hazardHead',
   'hazardPages',
   'hazardRemovals',
