@@ -49,7 +49,10 @@ export const viewOf = ({
 export const radiusAt = (level: number): number =>
   level < REGION_ZOOM
     ? 0
-    : Math.min(MAX_RADIUS_M, STREET_RADIUS_M * 2 ** (STREET_ZOOM - level));
+    : Math.min(
+        MAX_RADIUS_M,
+        STREET_RADIUS_M * 2 ** Math.max(0, STREET_ZOOM - level),
+      );
 
 /** Whether markers chosen for one view, out to `reachM`, still serve another. */
 export function stillServes(marked: View, reachM: number, now: View): boolean {

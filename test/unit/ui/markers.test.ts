@@ -156,6 +156,16 @@ describe('the hazards in view', () => {
     });
   });
 
+  test('keep the 3 km radius of zoom 15 at zoom 18', () => {
+    const camera = hazard({
+      id: 'camera',
+      kind: 'camera',
+      ...travel(centre, 2900, 0),
+    });
+
+    expect(idsAt(18, [camera])).toEqual(['camera']);
+  });
+
   test('are bounded in a dense city, and complete out to their reach', () => {
     const city = Array.from({ length: 5000 }, (_, i) =>
       hazard({
