@@ -13,7 +13,7 @@ import {
   openSetting,
   signInAsNew,
 } from './support/accounts';
-import { faultsOn } from './support/audit';
+import { auditScreen } from './support/audit';
 
 /** Eastwards through open country, where what these tests publish disturbs no other test. */
 const driveFrom = start => ({
@@ -290,7 +290,7 @@ test('the screens are labelled, and fit a small phone with its keyboard open', a
       [430, 932],
     ]) {
       await page.setViewportSize({ width, height });
-      await expect.poll(() => faultsOn(page)).toEqual([]);
+      await expect.poll(() => auditScreen(page)).toEqual([]);
     }
   }
   const moderator = await newAccount(device, 'moderator');

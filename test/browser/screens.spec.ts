@@ -3,7 +3,7 @@ import * as map from '../screenshots/scenes/map';
 import * as onboarding from '../screenshots/scenes/onboarding';
 import * as settings from '../screenshots/scenes/settings';
 import { expect, test } from './fixtures';
-import { faultsOn } from './support/audit';
+import { auditScreen } from './support/audit';
 
 const UPRIGHT = { width: 320, height: 568 };
 const TURNED = { width: 568, height: 320 };
@@ -26,7 +26,7 @@ for (const [title, scene] of Object.entries(SCENES)) {
         for (const size of options?.landscape ? [TURNED, UPRIGHT] : [UPRIGHT]) {
           await page.setViewportSize(size);
           expect
-            .soft(await faultsOn(page), `${name}, ${size.width} wide`)
+            .soft(await auditScreen(page), `${name}, ${size.width} wide`)
             .toEqual([]);
         }
       },

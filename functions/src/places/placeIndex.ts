@@ -9,30 +9,32 @@ const RING_LEVELS = [8, 10, 12, 14, 16];
 /** Up to this many matches, sorting them all is quicker than trying rings. */
 const FEW_MATCHES = 400;
 /** A square has more only when every match is far away, where it matters little which is nearest. */
-const MOST_SORTED = 5000;
+const MAX_SORTED_ROWS = 5000;
 
 /** Gives a function that finds the nearest places that match an FTS5 expression. */
-function nearestIn(db: Database.Database, tier: Tier) {
+function createNearestQuery(db: Database.Database, tier: Tier) {
   const matches = `SELECT rowid FROM ${tier} WHERE ${tier} MATCH ?4`;
-  const nearestOf = (ids: string) =>
+  const prepareNearest = (ids: string) =>
     db.prepare(`
       SELECT * FROM places WHERE id IN (${ids})
       ORDER BY (lat - ?1) * (lat - ?1) + (lon - ?2) * (lon - ?2) LIMIT ?3`);
   // FTS5 skips to a row id only when it is an integer, and libsql binds every number as a real.
-  const inSquare = (at: number) => `
+  const buildSquareSql = (at: number) => `
     SELECT * FROM (${matches}
-      AND rowid BETWEEN CAST(?${at} AS INTEGER) AND CAST(?${at + 1} AS INTEGER) LIMIT ${MOST_SORTED})`;
+      AND rowid BETWEEN CAST(?${at} AS INTEGER) AND CAST(?${at + 1} AS INTEGER) LIMIT ${MAX_SORTED_ROWS})`;
 
-  const firstFew = db.prepare(`
+  const firstMatchesQuery = db.prepare(`
     SELECT count(*) AS found, json_group_array(rowid) AS ids
     FROM (SELECT rowid FROM ${tier} WHERE ${tier} MATCH ? LIMIT ${FEW_MATCHES})`);
-  const among = nearestOf('SELECT value FROM json_each(?4)');
-  const inRing = nearestOf([5, 7, 9, 11].map(inSquare).join(' UNION ALL '));
-  const anywhere = nearestOf(`${matches} LIMIT ${MOST_SORTED}`);
+  const among = prepareNearest('SELECT value FROM json_each(?4)');
+  const inRing = prepareNearest(
+    [5, 7, 9, 11].map(buildSquareSql).join(' UNION ALL '),
+  );
+  const anywhere = prepareNearest(`${matches} LIMIT ${MAX_SORTED_ROWS}`);
 
   return (match: string, near: LatLon, count: number): PlaceRow[] => {
     const sorting = [near.lat, near.lon, count];
-    const { found, ids } = firstFew.get([match]) as {
+    const { found, ids } = firstMatchesQuery.get([match]) as {
       found: number;
       ids: string;
     };
@@ -55,9 +57,9 @@ export type PlaceIndex = ReturnType<typeof openPlaceIndex>;
 export function openPlaceIndex(file: string) {
   const db = new Database(file);
   return {
-    nearest: nearestIn(db, 'words'),
-    nearestLandmarks: nearestIn(db, 'landmark_words'),
-    nearestFarKnown: nearestIn(db, 'far_known_words'),
+    nearest: createNearestQuery(db, 'words'),
+    nearestLandmarks: createNearestQuery(db, 'landmark_words'),
+    nearestFarKnown: createNearestQuery(db, 'far_known_words'),
     stops: () =>
       db.prepare('SELECT * FROM stops').all() as (Place & { kind: StopKind })[],
   };

@@ -107,21 +107,21 @@ export function wordsOf(text: string): string[] {
   return plain ? plain.split(' ') : [];
 }
 
-const without = (title: RegExp) => (words: readonly string[]) =>
+const createTitleRemover = (title: RegExp) => (words: readonly string[]) =>
   words.join(' ').replace(title, '').split(' ');
 
 /** `quan go vap` is also `go vap`, but `quan 1` is never `1`. */
-export const withoutAreaTitle = without(
+export const withoutAreaTitle = createTitleRemover(
   /^(thanh pho|tinh|quan|huyen|thi xa|thi tran|phuong|xa) (?=[a-z])/,
 );
 
 /** `duong le loi` is also `le loi`, but `duong 5` is never `5`. */
-export const withoutStreetTitle = without(
+export const withoutStreetTitle = createTitleRemover(
   /^(duong cao toc|cao toc|duong|pho|dai lo) (?!\d+$)/,
 );
 
 /** `toa nha bitexco` is also `bitexco`, but one short syllable is no name. */
-export const withoutPlaceTitle = without(
+export const withoutPlaceTitle = createTitleRemover(
   /^(truong|toa nha|chung cu|cong ti|cua hang|sieu thi|khach san|nha hang|benh vien|khu du lich|san bay quoc te|san bay) (?=\S{6}|\S+ \S)/,
 );
 

@@ -6,9 +6,9 @@ import type { Surroundings } from './surroundings';
 
 /** The road this near is always read at once. */
 const AT_ONCE_M = 150;
-/** The last fix before a tunnel comes within this distance of its mouth. */
+/** The last fix before a tunnel comes within this distance of its portal. */
 const PORTAL_M = 40;
-const TUNNEL_BELIEF = 0.02;
+const MIN_TUNNEL_BELIEF = 0.02;
 
 /**
  * The roads ahead, likeliest first: those under the route, or else those straight on.
@@ -40,7 +40,7 @@ export function pathsAhead(
 }
 
 const isAtTunnel = ({ trail: { arc }, alongM, belief }: Place): boolean =>
-  belief >= TUNNEL_BELIEF &&
+  belief >= MIN_TUNNEL_BELIEF &&
   (arc.road.tunnel ||
     (arc.line.lengthM - alongM <= PORTAL_M &&
       arc.exits.some(exit => exit.hasTraffic && exit.road.tunnel)));
@@ -53,11 +53,12 @@ export function reckon(
 ): Situation | null {
   const metres = (from.speedMps * (timeMs - from.timeMs)) / 1000;
   const routeM = from.routeM === null ? null : from.routeM + metres;
-  // Silence is itself a sign that, of the roads guessed at, the vehicle took the one with a tunnel.
-  const start = from.places.find(isAtTunnel) ?? from.places[0];
+  // A matched candidate at a tunnel is preferred, because it explains the missing fixes.
+  const candidate = from.places.find(isAtTunnel) ?? from.places[0];
   const path =
-    start && pathsAhead({ ...from, places: [start] }, around, metres)[0];
-  const place = start && path && driveOn(start, path, metres);
+    candidate &&
+    pathsAhead({ ...from, places: [candidate] }, around, metres)[0];
+  const place = candidate && path && driveOn(candidate, path, metres);
   const next = {
     ...from,
     timeMs,

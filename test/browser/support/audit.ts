@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 
 /** Runs in the page. The map is a stand-in, so what it draws is left out. */
-function layoutFaults(): string[] {
+function findLayoutFaults(): string[] {
   const faults: string[] = [];
   const fixed: [string, DOMRect][] = [];
   const CONTROLS = 'button, input, [role=button], [role=radio], [role=switch]';
@@ -45,7 +45,7 @@ function layoutFaults(): string[] {
 }
 
 /** What is wrong with the screen in front: labels, contrast, touch sizes, overflow and overlap. */
-export async function faultsOn(page: Page): Promise<string[]> {
+export async function auditScreen(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .include('.app')
@@ -58,6 +58,6 @@ export async function faultsOn(page: Page): Promise<string[]> {
     ...violations.flatMap(({ id, nodes }) =>
       nodes.map(({ html }) => `${id}: ${html}`),
     ),
-    ...(await page.evaluate(layoutFaults)),
+    ...(await page.evaluate(findLayoutFaults)),
   ];
 }

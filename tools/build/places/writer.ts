@@ -47,11 +47,11 @@ export class PlaceWriter {
   finish(areasOf: (entry: Entry) => string[]): number {
     this.unsorted.flush();
     const places = this.inserter('places', 11);
-    const tiers = Object.entries(TIERS).map(([table, leastKm]) => {
+    const tiers = Object.entries(TIERS).map(([table, minReachKm]) => {
       this.db.exec(`CREATE VIRTUAL TABLE ${table} USING ${FTS5}`);
       return {
         table,
-        leastKm,
+        minReachKm,
         ...this.inserter(`${table} (rowid, tokens)`, 2),
       };
     });
@@ -82,7 +82,7 @@ export class PlaceWriter {
         street,
       ]);
       for (const tier of tiers) {
-        if (reachKm >= tier.leastKm) tier.add([id, tokens]);
+        if (reachKm >= tier.minReachKm) tier.add([id, tokens]);
       }
       if (++done % BATCH_ROWS === 0) progress.update(done);
     }
